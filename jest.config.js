@@ -1,0 +1,38 @@
+const ES_MODULE_PACKAGES = ['mobx-react-lite', 'lucide-react-native'];
+
+function createPlatformProject(platform, testMatch) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsoleOutput.ts'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      ...otherPatterns,
+    ],
+  };
+}
+
+// Tests that import React Native run under both platform presets; all others run once in Node.
+const PLATFORM_TESTS = [
+  '<rootDir>/src/**/*.test.tsx',
+  '<rootDir>/src/adapters/**/*.test.ts',
+  '<rootDir>/test/acceptance/**/*.test.{ts,tsx}',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/{src,dev,plugins,test/integration}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsoleOutput.ts'],
+    },
+    createPlatformProject('ios', PLATFORM_TESTS),
+    createPlatformProject('android', PLATFORM_TESTS),
+  ],
+};

@@ -1,0 +1,19 @@
+import { format } from 'node:util';
+
+let messages = [];
+
+function recordMessage(...parts) {
+  messages.push(format(...parts));
+}
+
+beforeEach(() => {
+  messages = [];
+  jest.spyOn(console, 'error').mockImplementation(recordMessage);
+  jest.spyOn(console, 'warn').mockImplementation(recordMessage);
+});
+
+afterEach(() => {
+  if (messages.length > 0) {
+    throw new Error(`Unexpected console output:\n${messages.join('\n')}`);
+  }
+});
