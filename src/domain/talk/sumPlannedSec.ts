@@ -1,0 +1,3 @@
+export function sumPlannedSec(sections: readonly { plannedSec: number }[]): number {
+  return sections.reduce((totalSec, section) => totalSec + section.plannedSec, 0);
+}

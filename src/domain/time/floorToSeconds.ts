@@ -1,0 +1,3 @@
+export function floorToSeconds(durationMs: number): number {
+  return Math.floor(durationMs / 1000);
+}
