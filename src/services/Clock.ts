@@ -1,0 +1,5 @@
+import type { ClockReading } from '../domain/time/ClockReading';
+
+export interface Clock {
+  getReading(): ClockReading;
+}
