@@ -1,0 +1,8 @@
+/** Returns `null` when `bytes` is not valid UTF-8. A leading byte order mark is dropped. */
+export function decodeUtf8(bytes: Uint8Array): string | null {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return null;
+  }
+}
