@@ -1,0 +1,81 @@
+import {
+  isPendingState,
+  PRO_PRODUCT_ID,
+  type Product,
+  type Purchase,
+} from '../../src/domain/entitlement/Purchase';
+import type { PurchaseRepository } from './database/PurchaseRepository';
+import type { Checkout, PaymentProvider, Webhook } from './payments/PaymentProvider';
+import { createPurchaseToken, hashPurchaseToken } from './purchaseTokens';
+
+/** `checkoutUrl` is set only while the purchase is `unpaid`. */
+type PurchaseAttempt = { purchase: Purchase; checkoutUrl: string | null };
+
+export class PurchaseProcessor {
+  constructor(
+    private readonly repository: PurchaseRepository,
+    private readonly paymentProvider: PaymentProvider,
+    private readonly returnUrl: string,
+  ) {}
+
+  async fetchProduct(): Promise<Product> {
+    return { productId: PRO_PRODUCT_ID, price: await this.paymentProvider.fetchPrice() };
+  }
+
+  /** Resumes the attempt of `pendingToken` if it is paid or can still be paid. */
+  async startPurchase(pendingToken: string | null): Promise<PurchaseAttempt> {
+    const previousAttempt = pendingToken === null ? null : await this.findAttempt(pendingToken);
+    if (previousAttempt) {
+      const { state } = previousAttempt.purchase;
+      if (state === 'purchased' || isPendingState(state)) return previousAttempt;
+    }
+
+    // If the insert fails, nobody receives the checkout URL, so nobody can pay without a record.
+    const {
+      id: checkoutId,
+      state,
+      url,
+    } = await this.paymentProvider.createCheckout(this.returnUrl);
+    const purchaseToken = createPurchaseToken();
+    const productId = PRO_PRODUCT_ID;
+    await this.repository.insertRecord(hashPurchaseToken(purchaseToken), {
+      productId,
+      checkoutId,
+      state,
+    });
+    return { purchase: { productId, purchaseToken, state }, checkoutUrl: url };
+  }
+
+  /** Asks the provider about a pending record, so fulfilment does not depend on a webhook. */
+  async findAttempt(purchaseToken: string): Promise<PurchaseAttempt | null> {
+    const record = await this.repository.findRecord(hashPurchaseToken(purchaseToken));
+    if (record === null) return null;
+    const checkout = isPendingState(record.state)
+      ? await this.syncCheckout(record.checkoutId)
+      : null;
+    return {
+      purchase: {
+        productId: record.productId,
+        purchaseToken,
+        state: checkout?.state ?? record.state,
+      },
+      checkoutUrl: checkout?.url ?? null,
+    };
+  }
+
+  /** An event only triggers a read of the current state, so repetition and order have no effect. */
+  async processWebhook(webhook: Webhook): Promise<void> {
+    const checkoutId = await this.paymentProvider.resolveCheckoutId(webhook);
+    if (checkoutId !== null) await this.syncCheckout(checkoutId);
+  }
+
+  /** Copies the provider's state to the record. Returns `null` if `checkoutId` has no record. */
+  private async syncCheckout(checkoutId: string): Promise<Checkout | null> {
+    // The version is reserved before the read, so a slow response cannot overwrite a newer one.
+    const version = await this.repository.reserveVersion(checkoutId);
+    if (version === null) return null;
+    const checkout = await this.paymentProvider.fetchCheckout(checkoutId);
+    await this.repository.updateState(checkoutId, checkout.state, version);
+    return checkout;
+  }
+}
