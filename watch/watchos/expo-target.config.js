@@ -1,0 +1,11 @@
+/** @type {import('@bacons/apple-targets/app.plugin').Config} */
+module.exports = {
+  type: 'watch',
+  name: 'SpeakerTimerWatch',
+  displayName: 'Speaker Timer',
+  bundleIdentifier: '.watchkitapp',
+  deploymentTarget: '10.0',
+  icon: '../../assets/icon.png',
+  frameworks: ['SwiftUI', 'UserNotifications', 'WatchConnectivity', 'WatchKit'],
+  entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+};
