@@ -1,0 +1,112 @@
+package app.speakertimer.core.run
+
+/** Derives the run's state at [atMs]. The result does not depend on the order of [events]. */
+fun getRunProgress(runPlan: RunPlan, events: List<RunEvent>, atMs: Long): RunProgress {
+    val eventReplay = replayEvents(runPlan, events)
+    val sinceLastEventMs = maxOf(0, atMs - (eventReplay.lastAppliedEvent?.atMs ?: 0))
+    val isRunning = eventReplay.state == RunState.RUNNING
+    val elapsedMs = eventReplay.elapsedMs + if (isRunning) sinceLastEventMs else 0
+    val replay = eventReplay.applyAutoAdvance(elapsedMs)
+    return RunProgress(
+        state = replay.state,
+        elapsedMs = elapsedMs,
+        projectedOverrunMs = replay.getProjectedEndMs(elapsedMs) - replay.targetSec * 1000,
+        marks = replay.marks,
+        targetSec = replay.targetSec,
+        sections = replay.sections,
+        lastAppliedEvent = replay.lastAppliedEvent,
+    )
+}
+
+private fun replayEvents(runPlan: RunPlan, events: List<RunEvent>): Replay {
+    var replay = Replay(runPlan.autoAdvance, runPlan.targetSec, runPlan.sections)
+    for (event in getEffectiveEvents(events)) {
+        val advancedReplay = replay.applyAutoAdvance(event.elapsedMs)
+        if (!advancedReplay.isEventIgnored(event)) replay = advancedReplay.applyEvent(event)
+    }
+    return replay
+}
+
+private data class Replay(
+    val autoAdvance: Boolean,
+    val targetSec: Long,
+    val sections: List<RunSection>,
+    val state: RunState = RunState.RUNNING,
+    val elapsedMs: Long = 0,
+    val endedMarks: List<SectionMark> = emptyList(),
+    val lastAppliedEvent: RunEvent? = null,
+) {
+    val marks get() = if (state == RunState.ENDED) endedMarks else endedMarks + currentMark
+
+    /** The index of the first section that has not ended. */
+    private val currentIndex get() = endedMarks.size
+    private val sectionStartMs get() = endedMarks.lastOrNull()?.endedAtMs ?: 0
+    private val plannedSectionEndMs get() = sectionStartMs +
+        sections[currentIndex].plannedSec * 1000
+    private val currentMark
+        get() = SectionMark(
+            sections[currentIndex].id,
+            sectionStartMs,
+            endedAtMs = null,
+            skipped = false,
+        )
+
+    fun getProjectedEndMs(currentElapsedMs: Long): Long {
+        if (state == RunState.ENDED) return currentElapsedMs
+        val upcomingSec = sections.drop(currentIndex + 1).sumOf { it.plannedSec }
+        return maxOf(currentElapsedMs, plannedSectionEndMs) + upcomingSec * 1000
+    }
+
+    fun applyAutoAdvance(currentElapsedMs: Long): Replay {
+        val canAdvance = autoAdvance && state != RunState.ENDED && currentIndex < sections.lastIndex
+        if (!canAdvance || currentElapsedMs < plannedSectionEndMs) return this
+        return endCurrentSection(plannedSectionEndMs).applyAutoAdvance(currentElapsedMs)
+    }
+
+    // A mark for a later section applies after `end`: the speaker continued on the other device.
+    fun isEventIgnored(event: RunEvent): Boolean = when (event) {
+        is RunEvent.SectionEnd -> findSectionIndex(event.sectionId) < currentIndex
+        else -> state == RunState.ENDED
+    }
+
+    fun applyEvent(event: RunEvent): Replay {
+        val eventElapsedMs = maxOf(event.elapsedMs, sectionStartMs)
+        val replay = copy(elapsedMs = eventElapsedMs, lastAppliedEvent = event)
+        return when (event) {
+            is RunEvent.SectionEnd -> replay.endSectionsThrough(event)
+            is RunEvent.Pause -> replay.copy(state = RunState.PAUSED)
+            is RunEvent.Resume -> replay.copy(state = RunState.RUNNING)
+            is RunEvent.End -> replay.endCurrentSection(eventElapsedMs).copy(state = RunState.ENDED)
+            is RunEvent.AdjustTarget -> replay.copy(targetSec = targetSec + event.deltaSec)
+            is RunEvent.ApplyCuts -> replay.applyCuts(event.cuts)
+            is RunEvent.Undo -> error("undo event (${event.id}) is not an effective event")
+        }
+    }
+
+    private fun findSectionIndex(sectionId: String) = sections.indexOfFirst { it.id == sectionId }
+
+    private fun endCurrentSection(endedAtMs: Long, skipped: Boolean = false): Replay =
+        copy(endedMarks = endedMarks + currentMark.copy(endedAtMs = endedAtMs, skipped = skipped))
+
+    /** Ends the current section, then every never-started one up to the event's as skipped. */
+    private fun endSectionsThrough(event: RunEvent.SectionEnd): Replay {
+        val eventIndex = findSectionIndex(event.sectionId)
+        val isCurrentSkipped = event is RunEvent.Skip && eventIndex == currentIndex
+        var replay = endCurrentSection(elapsedMs, isCurrentSkipped)
+        while (replay.currentIndex <= eventIndex) {
+            replay = replay.endCurrentSection(elapsedMs, skipped = true)
+        }
+        val isLastSection = eventIndex == sections.lastIndex
+        return replay.copy(state = if (isLastSection) RunState.ENDED else RunState.RUNNING)
+    }
+
+    private fun applyCuts(cuts: List<SectionCut>): Replay {
+        val toSecBySectionId = cuts.associate { it.sectionId to it.toSec }
+        val cutSections = sections.mapIndexed { index, section ->
+            val toSec = toSecBySectionId[section.id]
+            val hasStarted = index <= currentIndex
+            if (toSec == null || hasStarted) section else section.copy(plannedSec = toSec)
+        }
+        return copy(sections = cutSections)
+    }
+}
