@@ -50,6 +50,11 @@ export async function createServer(
     logController: new LogController({ disableRequestLogging: true }),
   });
   server.setErrorHandler(handleError);
+  server.addHook('preClose', (done) => {
+    // A connection that is active at close would otherwise stay open for the 72 s keep-alive.
+    server.server.keepAliveTimeout = 1;
+    done();
+  });
   await server.register(fastifyRateLimit, {
     max: config.RATE_LIMIT_PER_MINUTE,
     timeWindow: '1 minute',

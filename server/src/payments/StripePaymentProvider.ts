@@ -1,4 +1,4 @@
-import { Stripe } from 'stripe';
+import Stripe from 'stripe';
 import type { Price, PurchaseState } from '../../../src/domain/entitlement/Purchase';
 import type { StripeConfig } from '../config';
 import { convertStripeAmount } from './convertStripeAmount';

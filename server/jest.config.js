@@ -1,0 +1,5 @@
+module.exports = {
+  rootDir: '..',
+  testMatch: ['<rootDir>/server/test/*.test.ts'],
+  testTimeout: 60_000,
+};
