@@ -1,4 +1,4 @@
-const ES_MODULE_PACKAGES = ['mobx-react-lite', 'lucide-react-native'];
+const ES_MODULE_PACKAGES = ['mobx', 'lucide-react-native'];
 
 function createPlatformProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

@@ -1,3 +1,4 @@
+import { createEndedRun } from '../../dev/fakes/createEndedRun';
 import { createRunPlan } from '../../src/domain/run/createRunPlan';
 import { createSection } from '../../src/domain/talk/createSection';
 import { createTalkContent } from '../../src/domain/talk/createTalkContent';
@@ -41,26 +42,5 @@ export function buildRun({
   actualSecs = talk.sections.map((section) => section.plannedSec),
   ...fields
 } = {}) {
-  let atMs = 0;
-  const events = actualSecs.map((actualSec, index) => {
-    atMs += actualSec * 1000;
-    return buildEvent('next', atMs, {
-      id: `${id}-event-${index}`,
-      sectionId: talk.sections[index].id,
-    });
-  });
-  return {
-    id,
-    talkId: talk.id,
-    mode: 'live',
-    source: 'phone',
-    isPartial: false,
-    startedAt: '2027-01-02T09:00:00.000Z',
-    plan: createRunPlan(talk),
-    events,
-    recoveryPlans: [],
-    preflight: null,
-    abandonedAtMs: null,
-    ...fields,
-  };
+  return createEndedRun(talk, actualSecs, { id, startedAt: '2027-01-02T09:00:00.000Z', ...fields });
 }

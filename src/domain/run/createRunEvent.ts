@@ -7,7 +7,7 @@ import type { RunAction, RunEvent } from './RunEvent';
 import type { RunPlan } from './RunPlan';
 
 const SECTION_CHANGE_DEBOUNCE_MS = 1000;
-const DOUBLE_TAP_DEBOUNCE_MS = 400;
+export const DOUBLE_TAP_DEBOUNCE_MS = 400;
 
 /** What the user asked for. `createRunEvent` adds the section id or the undone event ids. */
 export type RunCommand =

@@ -1,3 +1,5 @@
+import { sumBy } from '../sumBy';
+
 export function sumPlannedSec(sections: readonly { plannedSec: number }[]): number {
-  return sections.reduce((totalSec, section) => totalSec + section.plannedSec, 0);
+  return sumBy(sections, (section) => section.plannedSec);
 }

@@ -1,0 +1,3 @@
+import type Plus from 'lucide-react-native/icons/plus';
+
+export type IconComponent = typeof Plus;

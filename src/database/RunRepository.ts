@@ -1,0 +1,71 @@
+import { and, desc, eq, sql } from 'drizzle-orm';
+import type { StoredRun } from '../domain/run/RunAnchor';
+import { createRunRow } from './createRunRow';
+import type { Database } from './openDatabase';
+import { runs, talks } from './schema';
+
+/** The selection that yields a `Run`. */
+export const RUN_COLUMNS = {
+  id: runs.id,
+  talkId: runs.talkId,
+  mode: runs.mode,
+  source: runs.source,
+  isPartial: runs.isPartial,
+  startedAt: runs.startedAt,
+  plan: runs.plan,
+  events: runs.events,
+  recoveryPlans: runs.recoveryPlans,
+  preflight: runs.preflight,
+  abandonedAtMs: runs.abandonedAtMs,
+};
+
+// SQLite uses the partial index `unfinished_runs` only for these literals, not for parameters.
+export const IS_UNFINISHED = sql`${runs.state} IN ('running', 'paused')`;
+
+const STORED_RUN_COLUMNS = { run: RUN_COLUMNS, anchor: runs.anchor };
+
+export class RunRepository {
+  constructor(private readonly database: Database) {}
+
+  async loadRun(runId: string): Promise<StoredRun | null> {
+    const rows = await this.database
+      .select(STORED_RUN_COLUMNS)
+      .from(runs)
+      .where(eq(runs.id, runId));
+    return rows[0] ?? null;
+  }
+
+  /** Newest first. */
+  loadUnfinishedRuns(): Promise<StoredRun[]> {
+    return this.database
+      .select(STORED_RUN_COLUMNS)
+      .from(runs)
+      .where(IS_UNFINISHED)
+      .orderBy(desc(runs.startedAt));
+  }
+
+  /** Returns, by talk id, the `deltaSec` of the newest ended run of the whole talk. */
+  async loadLatestDeltas(): Promise<Map<string, number | null>> {
+    const latestDelta = this.database
+      .select({ deltaSec: sql`${runs.durationSec} - ${runs.targetSec}` })
+      .from(runs)
+      .where(and(eq(runs.talkId, talks.id), eq(runs.state, 'ended'), eq(runs.isPartial, false)))
+      .orderBy(desc(runs.startedAt))
+      .limit(1);
+    const rows = await this.database
+      .select({ talkId: talks.id, deltaSec: sql<number | null>`${latestDelta}` })
+      .from(talks);
+    return new Map(rows.map((row) => [row.talkId, row.deltaSec]));
+  }
+
+  async saveRun({ run, anchor }: StoredRun): Promise<void> {
+    // The subquery yields null if the talk was deleted during the run.
+    const talkId = sql`(SELECT id FROM talks WHERE id = ${run.talkId})`;
+    const row = { ...createRunRow(run, anchor), talkId };
+    await this.database.insert(runs).values(row).onConflictDoUpdate({ target: runs.id, set: row });
+  }
+
+  async deleteRun(runId: string): Promise<void> {
+    await this.database.delete(runs).where(eq(runs.id, runId));
+  }
+}

@@ -1,0 +1,27 @@
+import { getRunResult } from '../domain/results/getRunResult';
+import type { Run } from '../domain/run/Run';
+import type { RunAnchor } from '../domain/run/RunAnchor';
+import type { RunPlan } from '../domain/run/RunPlan';
+import type { runs } from './schema';
+
+function removeCues(plan: RunPlan): RunPlan {
+  return { ...plan, sections: plan.sections.map((section) => ({ ...section, cue: null })) };
+}
+
+/** Adds the derived columns to `run`. A finished run is stored without its cue text. */
+export function createRunRow(run: Run, anchor: RunAnchor | null): typeof runs.$inferSelect {
+  const { state, durationSec, targetSec, sections } = getRunResult(run);
+  const measuredSections = sections.filter(({ status }) => status === 'measured');
+  return {
+    ...run,
+    anchor,
+    plan: state === 'ended' || state === 'abandoned' ? removeCues(run.plan) : run.plan,
+    title: run.plan.title,
+    state,
+    durationSec,
+    targetSec,
+    sectionDeltas: Object.fromEntries(
+      measuredSections.map(({ section, deltaSec }) => [section.id, deltaSec]),
+    ),
+  };
+}

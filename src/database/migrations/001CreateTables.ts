@@ -1,0 +1,60 @@
+export const CREATE_TABLES = [
+  `CREATE TABLE talks (
+    id TEXT NOT NULL PRIMARY KEY,
+    title TEXT NOT NULL,
+    target_sec INTEGER NOT NULL,
+    protected_ending_section_id TEXT,
+    auto_advance INTEGER NOT NULL,
+    zones TEXT NOT NULL,
+    is_archived INTEGER NOT NULL,
+    created_at TEXT NOT NULL,
+    updated_at TEXT NOT NULL
+  )`,
+  `CREATE TABLE sections (
+    talk_id TEXT NOT NULL REFERENCES talks (id) ON DELETE CASCADE,
+    id TEXT NOT NULL,
+    sort_order INTEGER NOT NULL,
+    name TEXT NOT NULL,
+    planned_sec INTEGER NOT NULL,
+    min_sec INTEGER NOT NULL,
+    fixed INTEGER NOT NULL,
+    priority INTEGER NOT NULL,
+    speaker_id TEXT,
+    slide_from INTEGER,
+    slide_to INTEGER,
+    cue TEXT,
+    PRIMARY KEY (talk_id, id)
+  )`,
+  `CREATE TABLE speakers (
+    talk_id TEXT NOT NULL REFERENCES talks (id) ON DELETE CASCADE,
+    id TEXT NOT NULL,
+    sort_order INTEGER NOT NULL,
+    name TEXT NOT NULL,
+    colour TEXT NOT NULL,
+    PRIMARY KEY (talk_id, id)
+  )`,
+  // The large JSON columns come last, so that reading the others touches no overflow page.
+  `CREATE TABLE runs (
+    id TEXT NOT NULL PRIMARY KEY,
+    talk_id TEXT REFERENCES talks (id) ON DELETE SET NULL,
+    mode TEXT NOT NULL,
+    source TEXT NOT NULL,
+    is_partial INTEGER NOT NULL,
+    started_at TEXT NOT NULL,
+    abandoned_at_ms INTEGER,
+    title TEXT NOT NULL,
+    state TEXT NOT NULL,
+    duration_sec INTEGER NOT NULL,
+    target_sec INTEGER NOT NULL,
+    section_deltas TEXT NOT NULL,
+    anchor TEXT,
+    preflight TEXT,
+    recovery_plans TEXT NOT NULL,
+    plan TEXT NOT NULL,
+    events TEXT NOT NULL
+  )`,
+  'CREATE INDEX runs_by_start ON runs (started_at, id)',
+  'CREATE INDEX runs_by_talk ON runs (talk_id, started_at, id)',
+  `CREATE INDEX unfinished_runs ON runs (started_at) WHERE state IN ('running', 'paused')`,
+  'CREATE TABLE key_values (key TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL)',
+];

@@ -1,0 +1,3 @@
+export function TalkEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { ProBadge } from '../../components/ProBadge';
+import { createSection } from '../../domain/talk/createSection';
+import { createTalkContent } from '../../domain/talk/createTalkContent';
+import { useAppNavigation } from '../../navigation/routes';
+import { useCreateTalk } from '../../navigation/useCreateTalk';
+import { useTierGate } from '../../navigation/useTierGate';
+
+const BLANK_TALK_TARGET_SEC = 600;
+
+export function NewTalkButtons(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const createTalk = useCreateTalk();
+  const { ensureFeature, ensureTalkQuota } = useTierGate();
+
+  function createBlankTalk(): void {
+    const targetSec = BLANK_TALK_TARGET_SEC;
+    const sections = [
+      createSection({ id: 'first', name: t('home.firstSection'), plannedSec: targetSec }),
+    ];
+    createTalk(createTalkContent({ title: t('home.untitledTalk'), targetSec, sections }));
+  }
+
+  function openOutlineImport(): void {
+    if (ensureFeature('outlineImport') && ensureTalkQuota()) navigation.navigate('OutlineImport');
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('home.fromFormat')}
+          onPress={() => navigation.navigate('FormatPicker')}
+        />
+        <Button
+          variant="secondary"
+          label={t('common.screenTitles.OutlineImport')}
+          accessory={<ProBadge feature="outlineImport" />}
+          onPress={openOutlineImport}
+        />
+      </ButtonRow>
+      <Button label={t('home.newTalk')} onPress={createBlankTalk} />
+    </>
+  );
+}

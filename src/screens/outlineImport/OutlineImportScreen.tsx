@@ -1,0 +1,3 @@
+export function OutlineImportScreen(): null {
+  return null;
+}

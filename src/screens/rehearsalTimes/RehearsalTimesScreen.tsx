@@ -1,0 +1,3 @@
+export function RehearsalTimesScreen(): null {
+  return null;
+}

@@ -1,0 +1,32 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TimerDisplaySettings } from '../../components/TimerDisplaySettings';
+import { useAppNavigation } from '../../navigation/routes';
+import type { RunScreenStore } from '../../stores/run/RunScreenStore';
+import { RunButton } from './RunButton';
+import { RunPanel } from './RunPanel';
+import { TargetAdjuster } from './TargetAdjuster';
+
+export const OptionsPanel = observer(function OptionsPanel({
+  screenStore,
+}: {
+  screenStore: RunScreenStore;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <RunPanel
+      title={t('run.options.title')}
+      buttons={
+        <>
+          <RunButton label={t('common.screenTitles.Home')} onPress={() => navigation.popToTop()} />
+          <RunButton isPrimary label={t('common.done')} onPress={() => screenStore.closePanel()} />
+        </>
+      }
+    >
+      {screenStore.session && <TargetAdjuster session={screenStore.session} />}
+      <TimerDisplaySettings />
+    </RunPanel>
+  );
+});

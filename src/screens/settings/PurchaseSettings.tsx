@@ -1,0 +1,3 @@
+export function PurchaseSettings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SmartFitScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SpeakersScreen(): null {
+  return null;
+}

@@ -1,0 +1,72 @@
+import { createAtom } from 'mobx';
+import type { RunRepository } from '../database/RunRepository';
+import type { StoredRun } from '../domain/run/RunAnchor';
+import type { Services } from '../services/Services';
+import { AsyncQuery } from './AsyncQuery';
+import type { WriteQueue } from './WriteQueue';
+
+/** Reads and writes single runs. A read returns a change whose write is still pending. */
+export class SavedRunStore {
+  /** The `deltaSec` of each talk's newest result, by talk id. */
+  readonly latestDeltas: AsyncQuery<Map<string, number | null>>;
+
+  private readonly resultsAtom = createAtom('results');
+  /** `null` marks a pending deletion. */
+  private readonly unwrittenRuns = new Map<string, StoredRun | null>();
+
+  constructor(
+    private readonly repository: RunRepository,
+    private readonly writeQueue: WriteQueue,
+    private readonly logError: Services['logError'],
+  ) {
+    this.latestDeltas = this.createResultsQuery(() => repository.loadLatestDeltas());
+  }
+
+  /** Returns a query that reloads whenever stored results change. */
+  createResultsQuery<Value>(loadValue: () => Promise<Value>): AsyncQuery<Value> {
+    return new AsyncQuery(() => {
+      this.resultsAtom.reportObserved();
+      return loadValue();
+    }, this.logError);
+  }
+
+  async loadRun(runId: string): Promise<StoredRun | null> {
+    const unwrittenRun = this.unwrittenRuns.get(runId);
+    return unwrittenRun === undefined ? this.repository.loadRun(runId) : unwrittenRun;
+  }
+
+  loadUnfinishedRuns(): Promise<StoredRun[]> {
+    return this.repository.loadUnfinishedRuns();
+  }
+
+  /** Saves a run that was and still is unfinished, and so is in no result. */
+  saveProgress(storedRun: StoredRun): void {
+    // A pending write that this one replaces may have changed a result.
+    this.enqueueRunWrite(storedRun.run.id, storedRun, this.unwrittenRuns.has(storedRun.run.id));
+  }
+
+  saveRun(storedRun: StoredRun): void {
+    this.enqueueRunWrite(storedRun.run.id, storedRun, true);
+  }
+
+  deleteRun(runId: string): void {
+    this.enqueueRunWrite(runId, null, true);
+  }
+
+  invalidateResults(): void {
+    this.resultsAtom.reportChanged();
+  }
+
+  private enqueueRunWrite(
+    runId: string,
+    storedRun: StoredRun | null,
+    shouldInvalidate: boolean,
+  ): void {
+    this.unwrittenRuns.set(runId, storedRun);
+    this.writeQueue.enqueueWrite(`run:${runId}`, async () => {
+      await (storedRun ? this.repository.saveRun(storedRun) : this.repository.deleteRun(runId));
+      if (this.unwrittenRuns.get(runId) === storedRun) this.unwrittenRuns.delete(runId);
+      if (shouldInvalidate) this.invalidateResults();
+    });
+  }
+}

@@ -1,0 +1,57 @@
+import { makeObservable, observable, runInAction } from 'mobx';
+import type { Services } from '../services/Services';
+
+const RETRY_DELAY_MS = 3000;
+
+type Write = () => Promise<void>;
+
+/**
+ * Executes database writes in order and retries those that fail. Each write stores or deletes a
+ * whole record, so a newer write replaces a pending one with the same key.
+ */
+export class WriteQueue {
+  hasFailedWrites = false;
+
+  private readonly pendingWrites = new Map<string, Write>();
+  private lastFlush: Promise<boolean> = Promise.resolve(true);
+  private retryTimeout: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly logError: Services['logError']) {
+    makeObservable(this, { hasFailedWrites: observable });
+  }
+
+  enqueueWrite(key: string, write: Write): void {
+    this.pendingWrites.set(key, write);
+    void this.flushWrites();
+  }
+
+  /** Attempts every pending write now. Resolves to true if all of them succeeded. */
+  flushWrites(): Promise<boolean> {
+    this.lastFlush = this.lastFlush.then(() => this.executePendingWrites());
+    return this.lastFlush;
+  }
+
+  dispose(): void {
+    this.pendingWrites.clear();
+    clearTimeout(this.retryTimeout);
+  }
+
+  private async executePendingWrites(): Promise<boolean> {
+    clearTimeout(this.retryTimeout);
+    let hasFailed = false;
+    for (const [key, write] of this.pendingWrites) {
+      try {
+        await write();
+        if (this.pendingWrites.get(key) === write) this.pendingWrites.delete(key);
+      } catch (error) {
+        hasFailed = true;
+        this.logError(`Write ${key}`, error);
+      }
+    }
+    runInAction(() => {
+      this.hasFailedWrites = hasFailed;
+    });
+    if (hasFailed) this.retryTimeout = setTimeout(() => void this.flushWrites(), RETRY_DELAY_MS);
+    return !hasFailed;
+  }
+}

@@ -1,0 +1,3 @@
+export class DataStore {
+  constructor(..._dependencies: unknown[]) {}
+}

@@ -1,0 +1,3 @@
+export class HistoryStore {
+  constructor(..._dependencies: unknown[]) {}
+}

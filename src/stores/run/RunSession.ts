@@ -1,0 +1,135 @@
+import { action, computed, makeObservable, observable, observableRef } from 'mobx';
+import type { RecoveryPlan } from '../../domain/run/createRecoveryPlan';
+import { createRunEvent, type RunCommand } from '../../domain/run/createRunEvent';
+import { getRunProgress, type RunProgress } from '../../domain/run/getRunProgress';
+import { getUndoableEvent, UNDO_TIMEOUT_MS } from '../../domain/run/getUndoableEvent';
+import type { Run } from '../../domain/run/Run';
+import type { RunAnchor } from '../../domain/run/RunAnchor';
+import type { RunEvent } from '../../domain/run/RunEvent';
+import type { RunPlan } from '../../domain/run/RunPlan';
+import { shouldOfferRecovery } from '../../domain/run/shouldOfferRecovery';
+import type { Services } from '../../services/Services';
+import type { SavedRunStore } from '../SavedRunStore';
+import { RunFigures } from './RunFigures';
+
+/** Bounds how much running time an abandoned run loses. */
+const ANCHOR_SAVE_INTERVAL_MS = 30_000;
+
+/** The started run that the phone displays. Every change is written at once. */
+export class RunSession {
+  readonly figures = new RunFigures(this);
+  run: Run;
+  /** The run's time at the last tick or change. */
+  atMs: number;
+  /** The anchor of the last write. */
+  anchor: RunAnchor;
+
+  private readonly startMonotonicMs: number;
+
+  constructor(
+    run: Run,
+    atMs: number,
+    private readonly services: Pick<Services, 'clock' | 'createId'>,
+    private readonly savedRunStore: SavedRunStore,
+  ) {
+    this.run = run;
+    this.atMs = atMs;
+    this.anchor = { ...services.clock.getReading(), atMs };
+    this.startMonotonicMs = this.anchor.monotonicMs - atMs;
+    makeObservable(this, {
+      run: observableRef,
+      atMs: observable,
+      plan: computed,
+      progress: computed,
+      state: computed,
+      undoableEvent: computed,
+      timeUpAtMs: computed,
+      isBehindPlan: computed,
+      updateTime: action,
+      updateRun: action,
+      executeCommand: action,
+      decideRecovery: action,
+    });
+    savedRunStore.saveRun({ run, anchor: this.anchor });
+  }
+
+  get plan(): RunPlan {
+    return this.run.plan;
+  }
+
+  get progress(): RunProgress {
+    return getRunProgress(this.plan, this.run.events, this.atMs);
+  }
+
+  get state(): RunProgress['state'] {
+    return this.progress.state;
+  }
+
+  get undoableEvent(): RunEvent | null {
+    return getUndoableEvent(this.progress, this.atMs);
+  }
+
+  /** The `atMs` of time up if the run keeps running; `null` once it has passed. */
+  get timeUpAtMs(): number | null {
+    const { remainingMs } = this.progress;
+    return remainingMs > 0 ? this.atMs + remainingMs : null;
+  }
+
+  get isBehindPlan(): boolean {
+    return shouldOfferRecovery(this.progress, this.run.recoveryPlans);
+  }
+
+  /** Reads the clock; `atMs` is stale between ticks, while paused and in the background. */
+  readAtMs(): number {
+    return Math.floor(this.services.clock.getReading().monotonicMs - this.startMonotonicMs);
+  }
+
+  /** Returns the delay to the next whole second of `elapsedMs` or to the expiry of Undo. */
+  getTickDelayMs(): number | null {
+    const { state, elapsedMs } = this.progress;
+    const nextSecondAtMs = state === 'running' ? this.atMs + 1000 - (elapsedMs % 1000) : Infinity;
+    const undoExpiryAtMs = (this.undoableEvent?.atMs ?? Infinity) + UNDO_TIMEOUT_MS;
+    const tickAtMs = Math.min(nextSecondAtMs, undoExpiryAtMs);
+    return tickAtMs === Infinity ? null : Math.max(0, tickAtMs - this.readAtMs());
+  }
+
+  updateTime(): void {
+    this.atMs = this.readAtMs();
+    if (this.atMs - this.anchor.atMs >= ANCHOR_SAVE_INTERVAL_MS) this.updateRun({});
+  }
+
+  /** Applies `changes` and saves the run with a new anchor. */
+  updateRun(changes: Partial<Run>): void {
+    const previousState = this.state;
+    this.run = { ...this.run, ...changes };
+    this.atMs = this.readAtMs();
+    this.anchor = { ...this.services.clock.getReading(), atMs: this.atMs };
+    const storedRun = { run: this.run, anchor: this.anchor };
+    if ([previousState, this.state].includes('ended')) this.savedRunStore.saveRun(storedRun);
+    else this.savedRunStore.saveProgress(storedRun);
+  }
+
+  executeCommand(command: RunCommand): void {
+    const { plan, events } = this.run;
+    const event = createRunEvent(plan, events, command, {
+      id: this.services.createId(),
+      atMs: this.readAtMs(),
+    });
+    if (event) this.updateRun({ events: [...events, event] });
+  }
+
+  /** Records the decision on the `recoveryPlan` that the user saw, and applies accepted cuts. */
+  decideRecovery(recoveryPlan: RecoveryPlan, accepted: boolean): void {
+    const { cuts } = recoveryPlan;
+    const decision = {
+      createdAtMs: this.readAtMs(),
+      cuts,
+      accepted,
+      remainingOverrunSec: accepted
+        ? recoveryPlan.remainingOverrunSec
+        : this.figures.projectedOverrunSec,
+    };
+    this.updateRun({ recoveryPlans: [...this.run.recoveryPlans, decision] });
+    if (accepted) this.executeCommand({ action: 'applyCuts', cuts });
+  }
+}

@@ -1,0 +1,143 @@
+import { action, computed, makeObservable, observable, observableRef } from 'mobx';
+import { applyTierToTalk } from '../../domain/entitlement/tierRules';
+import { getResumedAtMs } from '../../domain/run/getResumedAtMs';
+import type { Run } from '../../domain/run/Run';
+import type { RunAnchor } from '../../domain/run/RunAnchor';
+import type { RunSetup } from '../../domain/run/RunSetup';
+import type { Services } from '../../services/Services';
+import type { CounterStore } from '../CounterStore';
+import type { EntitlementStore } from '../EntitlementStore';
+import type { SavedRunStore } from '../SavedRunStore';
+import { ReadyRun } from './ReadyRun';
+import { RunSession } from './RunSession';
+
+export type CurrentRun = ReadyRun | RunSession;
+
+/** Holds the phone's one current run, from ready until Undo expires after its end. */
+export class RunStore {
+  currentRun: CurrentRun | null = null;
+  isInForeground: boolean;
+
+  private readonly removeLifecycleListener: () => void;
+
+  constructor(
+    private readonly services: Pick<Services, 'clock' | 'createId' | 'lifecycle'>,
+    private readonly savedRunStore: SavedRunStore,
+    private readonly entitlementStore: EntitlementStore,
+    private readonly counterStore: CounterStore,
+  ) {
+    this.isInForeground = services.lifecycle.isInForeground();
+    makeObservable<this, 'handleLifecycleChange'>(this, {
+      currentRun: observableRef,
+      isInForeground: observable,
+      readyRun: computed,
+      session: computed,
+      unfinishedSession: computed,
+      prepareRun: action,
+      startRun: action,
+      openSession: action,
+      closeRun: action,
+      discardRun: action,
+      updateTime: action,
+      handleLifecycleChange: action,
+    });
+    this.removeLifecycleListener = services.lifecycle.addListener((isInForeground) =>
+      this.handleLifecycleChange(isInForeground),
+    );
+  }
+
+  get readyRun(): ReadyRun | null {
+    return this.currentRun instanceof ReadyRun ? this.currentRun : null;
+  }
+
+  get session(): RunSession | null {
+    return this.currentRun instanceof RunSession ? this.currentRun : null;
+  }
+
+  get unfinishedSession(): RunSession | null {
+    return this.session?.state === 'ended' ? null : this.session;
+  }
+
+  /** Abandons inactive runs and reopens one other, preferring a run that the phone started. */
+  async load(): Promise<void> {
+    const resumableRuns: { run: Run; atMs: number }[] = [];
+    for (const { run, anchor } of await this.savedRunStore.loadUnfinishedRuns()) {
+      const atMs = anchor && getResumedAtMs(anchor, this.services.clock.getReading());
+      if (atMs === null) this.abandonRun(run, anchor);
+      else resumableRuns.push({ run, atMs });
+    }
+    const resumedRun = resumableRuns.find(({ run }) => run.source === 'phone') ?? resumableRuns[0];
+    if (resumedRun) this.openSession(resumedRun.run, resumedRun.atMs);
+  }
+
+  /** Ends an unfinished run first. */
+  prepareRun(setup: RunSetup): void {
+    this.unfinishedSession?.executeCommand({ action: 'end' });
+    const talk = applyTierToTalk(this.entitlementStore.tier, setup.talk);
+    this.currentRun = new ReadyRun({ ...setup, talk }, this.services.clock);
+  }
+
+  startRun(): void {
+    const { readyRun } = this;
+    readyRun?.updateTime();
+    if (!readyRun?.canStart) return;
+    const { talkId, mode, isPartial, preflight } = readyRun.setup;
+    const run: Run = {
+      id: this.services.createId(),
+      talkId,
+      mode,
+      source: 'phone',
+      isPartial,
+      startedAt: new Date(readyRun.wallMs).toISOString(),
+      plan: readyRun.plan,
+      events: [],
+      recoveryPlans: [],
+      preflight,
+      abandonedAtMs: null,
+    };
+    this.openSession(run, 0);
+    this.counterStore.incrementCounter(mode === 'live' ? 'runs_started' : 'rehearsals_started');
+  }
+
+  /** Saves `run`, whose time is now `atMs`, and makes it the current run. */
+  openSession(run: Run, atMs: number): void {
+    this.currentRun = new RunSession(run, atMs, this.services, this.savedRunStore);
+  }
+
+  /** Releases a ready or ended run. An ended run can no longer be undone. */
+  closeRun(): void {
+    if (!this.unfinishedSession) this.currentRun = null;
+  }
+
+  discardRun(runId: string): void {
+    if (this.session?.run.id === runId) this.currentRun = null;
+    this.savedRunStore.deleteRun(runId);
+  }
+
+  updateTime(): void {
+    this.currentRun?.updateTime();
+    if (this.session?.state === 'ended' && !this.session.undoableEvent) this.closeRun();
+  }
+
+  dispose(): void {
+    this.removeLifecycleListener();
+  }
+
+  private handleLifecycleChange(isInForeground: boolean): void {
+    this.isInForeground = isInForeground;
+    const session = this.unfinishedSession;
+    const reading = this.services.clock.getReading();
+    if (!isInForeground) {
+      session?.updateRun({});
+    } else if (session && getResumedAtMs(session.anchor, reading) === null) {
+      this.abandonRun(session.run, session.anchor);
+      this.currentRun = null;
+    } else {
+      this.updateTime();
+    }
+  }
+
+  private abandonRun(run: Run, anchor: RunAnchor | null): void {
+    this.savedRunStore.saveRun({ run: { ...run, abandonedAtMs: anchor?.atMs ?? 0 }, anchor });
+  }
+}
