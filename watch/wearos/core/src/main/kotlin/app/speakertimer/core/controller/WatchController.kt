@@ -1,5 +1,6 @@
 package app.speakertimer.core.controller
 
+import app.speakertimer.core.protocol.WatchMessage
 import app.speakertimer.core.protocol.encodeWatchMessage
 import app.speakertimer.core.run.RunState
 import app.speakertimer.core.sync.WatchCore
@@ -39,7 +40,10 @@ class WatchController(
     private val publishedState = MutableStateFlow<PublishedState?>(null)
     private var isAppVisible = false
     private var hasStorageError = false
+    private var hasSentMessage = false
     private var tickJob: Job? = null
+
+    private val isInUse: Boolean get() = isAppVisible || core.state.runInProgress != null
 
     /** Emits once the stored state is loaded, and then on each change. */
     val viewState: Flow<WatchViewState> = publishedState.filterNotNull().map { it.viewState }
@@ -49,12 +53,25 @@ class WatchController(
         publishedState.filterNotNull().map { it.ongoingRun }.distinctUntilChanged()
 
     init {
-        scope.launch { handleInputs(WatchInput.Tick, WatchInput.Connect) }
+        connectIfNeeded()
     }
 
-    fun submitInput(input: WatchInput) {
+    /**
+     * Syncs at launch and when the phone becomes reachable. A hidden app without a run sends
+     * nothing, or each reconnection would add to the inbox of a phone app that is not running.
+     */
+    fun connectIfNeeded() {
+        scope.launch {
+            handleInputs(WatchInput.Tick)
+            val hasUndeliveredRun = core.state.runs.any { !it.isDelivered }
+            if (isInUse || hasUndeliveredRun) handleInputs(WatchInput.Connect)
+        }
+    }
+
+    /** The returned job completes when [input] has been handled and stored. */
+    fun submitInput(input: WatchInput): Job = scope.launch {
         // Each input reschedules the timer, so this tick replaces one that may have been due.
-        scope.launch { handleInputs(input, WatchInput.Tick) }
+        handleInputs(input, WatchInput.Tick)
     }
 
     fun setAppVisible(isVisible: Boolean) {
@@ -68,13 +85,18 @@ class WatchController(
         for (input in inputs) {
             val output = core.handleInput(input, platform.readClock())
             saveState()
-            output.messages.forEach { platform.sendMessage(encodeWatchMessage(it)) }
+            output.messages.forEach(::sendMessage)
             output.hapticPattern?.let(platform::playHapticPattern)
         }
         val now = platform.readClock()
         val viewState = createViewState(core.state, hasStorageError, now)
         publishedState.value = PublishedState(viewState, createOngoingRun(core.state, now))
         scheduleTick(viewState)
+    }
+
+    private fun sendMessage(message: WatchMessage) {
+        platform.sendMessage(encodeWatchMessage(message))
+        hasSentMessage = true
     }
 
     /** After a failure the run continues from memory, and the next input retries the write. */
@@ -90,7 +112,8 @@ class WatchController(
 
     private fun scheduleTick(viewState: WatchViewState) {
         tickJob?.cancel()
-        if (!isAppVisible && core.state.runInProgress == null && !core.isRetryScheduled) return
+        val isRetrying = hasSentMessage && core.isRetryScheduled
+        if (!isInUse && !isRetrying) return
         val elapsedMs = viewState.run?.takeIf { it.state == RunState.RUNNING }?.elapsedMs ?: 0
         tickJob = scope.launch {
             delay(TICK_INTERVAL_MS - elapsedMs % TICK_INTERVAL_MS)

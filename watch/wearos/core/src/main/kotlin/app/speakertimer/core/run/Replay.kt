@@ -14,6 +14,7 @@ fun getRunProgress(runPlan: RunPlan, events: List<RunEvent>, atMs: Long): RunPro
         marks = replay.marks,
         targetSec = replay.targetSec,
         sections = replay.sections,
+        autoAdvancedSectionIds = replay.autoAdvancedSectionIds,
         lastAppliedEvent = replay.lastAppliedEvent,
     )
 }
@@ -34,6 +35,7 @@ private data class Replay(
     val state: RunState = RunState.RUNNING,
     val elapsedMs: Long = 0,
     val endedMarks: List<SectionMark> = emptyList(),
+    val autoAdvancedSectionIds: List<String> = emptyList(),
     val lastAppliedEvent: RunEvent? = null,
 ) {
     val marks get() = if (state == RunState.ENDED) endedMarks else endedMarks + currentMark
@@ -60,7 +62,9 @@ private data class Replay(
     fun applyAutoAdvance(currentElapsedMs: Long): Replay {
         val canAdvance = autoAdvance && state != RunState.ENDED && currentIndex < sections.lastIndex
         if (!canAdvance || currentElapsedMs < plannedSectionEndMs) return this
-        return endCurrentSection(plannedSectionEndMs).applyAutoAdvance(currentElapsedMs)
+        return endCurrentSection(plannedSectionEndMs)
+            .copy(autoAdvancedSectionIds = autoAdvancedSectionIds + currentMark.sectionId)
+            .applyAutoAdvance(currentElapsedMs)
     }
 
     // A mark for a later section applies after `end`: the speaker continued on the other device.

@@ -37,6 +37,7 @@ data class RunProgress(
     val targetSec: Long,
     /** The plan's sections with `plannedSec` after `applyCuts` events. */
     val sections: List<RunSection>,
+    val autoAdvancedSectionIds: List<String>,
     val lastAppliedEvent: RunEvent?,
 ) {
     val remainingMs: Long get() = targetSec * 1000 - elapsedMs

@@ -49,11 +49,17 @@ fun getDueSignal(
     previousProgress: RunProgress,
     progress: RunProgress,
 ): RunSignal? {
-    val pendingKeys = getRunSignals(runPlan, previousProgress)
+    val pendingSignals = getRunSignals(runPlan, previousProgress)
         .filter { it.elapsedMs > previousProgress.elapsedMs }
-        .map { it.key }
+    val pendingKeys = pendingSignals.map { it.key }
     val dueSignals = getRunSignals(runPlan, progress)
         .filter { it.elapsedMs <= progress.elapsedMs && it.key in pendingKeys }
+        .toMutableList()
+
+    // After an automatic advance, progress no longer lists the previous section's end.
+    if (previousProgress.section.id in progress.autoAdvancedSectionIds) {
+        dueSignals += pendingSignals.filter { it.kind == SignalKind.SECTION_END }
+    }
     return dueSignals.find { it.hapticPattern != HapticPattern.NONE } ?: dueSignals.firstOrNull()
 }
 

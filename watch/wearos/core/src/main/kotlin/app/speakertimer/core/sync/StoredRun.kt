@@ -54,7 +54,7 @@ data class StoredRun(
     internal fun moveAnchor(now: ClockReading): StoredRun =
         copy(anchor = RunAnchor(now, getAtMs(now)))
 
-    /** Closes an inactive run. Otherwise keeps the anchor recent, since it dates the last activity. */
+    /** Closes an inactive run. Otherwise moves the anchor, which dates the last activity. */
     internal fun refreshAnchor(now: ClockReading): StoredRun {
         val anchorAgeMs = getIntervalMs(anchor.reading, now)
         return when {
@@ -88,7 +88,7 @@ data class StoredRun(
     )
 }
 
-/** [snapshot] may have been delayed, so the wall-clock estimate of `atMs` applies if it is later. */
+/** [snapshot] may have been delayed, so a later wall-clock estimate of `atMs` applies. */
 internal fun createStoredRun(
     snapshot: WatchMessage.RunSnapshot,
     phoneClockOffsetMs: Long?,

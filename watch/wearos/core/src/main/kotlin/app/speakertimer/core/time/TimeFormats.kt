@@ -22,7 +22,3 @@ fun formatCountdown(remainingMs: Long): String {
     val prefix = if (remainingSec < 0) "+" else ""
     return prefix + formatDuration(abs(remainingSec))
 }
-
-/** As [formatCountdown], with a placeholder for the seconds: an ambient display updates rarely. */
-fun formatAmbientCountdown(remainingMs: Long): String =
-    formatCountdown(remainingMs).replaceAfterLast(':', "--")

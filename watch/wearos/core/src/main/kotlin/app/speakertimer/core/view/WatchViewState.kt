@@ -6,6 +6,8 @@ import app.speakertimer.core.time.ClockReading
 
 data class TalkListItem(val talkId: String, val title: String, val targetSec: Long)
 
+enum class Notice { UPDATE_PHONE, UPDATE_WATCH, STORAGE_ERROR }
+
 data class WatchViewState(
     /** A language tag; `null` follows the watch's own language. */
     val language: String?,
@@ -14,9 +16,7 @@ data class WatchViewState(
     val talks: List<TalkListItem>,
     /** `null` while the talk chooser is shown. */
     val run: RunViewState?,
-    val hasAdvancedControls: Boolean,
-    val requiredUpdate: RequiredUpdate?,
-    val hasStorageError: Boolean,
+    val notices: List<Notice>,
 )
 
 internal fun createViewState(state: WatchState, hasStorageError: Boolean, now: ClockReading) =
@@ -24,8 +24,11 @@ internal fun createViewState(state: WatchState, hasStorageError: Boolean, now: C
         language = state.phoneState?.language,
         isSelected = state.phoneState?.isSelected ?: false,
         talks = state.listedTalks.map { TalkListItem(it.talkId, it.plan.title, it.plan.targetSec) },
-        run = state.getCurrentRun(now)?.let { createRunViewState(it, now) },
-        hasAdvancedControls = state.hasAdvancedControls,
-        requiredUpdate = state.requiredUpdate,
-        hasStorageError = hasStorageError,
+        run = state.getCurrentRun(now)
+            ?.let { createRunViewState(it, state.hasAdvancedControls, now) },
+        notices = buildList {
+            if (state.requiredUpdate == RequiredUpdate.PHONE) add(Notice.UPDATE_PHONE)
+            if (state.requiredUpdate == RequiredUpdate.WATCH) add(Notice.UPDATE_WATCH)
+            if (hasStorageError) add(Notice.STORAGE_ERROR)
+        },
     )

@@ -7,6 +7,7 @@ import app.speakertimer.core.protocol.encodeWatchMessage
 import app.speakertimer.core.run.HapticPattern
 import app.speakertimer.core.sync.WatchAction
 import app.speakertimer.core.sync.WatchInput
+import app.speakertimer.core.view.Notice
 import app.speakertimer.core.view.TalkListItem
 import java.io.File
 import kotlin.test.Test
@@ -14,7 +15,6 @@ import kotlin.test.assertContains
 import kotlin.test.assertEquals
 import kotlin.test.assertFalse
 import kotlin.test.assertIs
-import kotlin.test.assertTrue
 import kotlinx.coroutines.ExperimentalCoroutinesApi
 import kotlinx.coroutines.cancelChildren
 import kotlinx.coroutines.flow.first
@@ -128,6 +128,46 @@ class WatchControllerTest {
     }
 
     @Test
+    fun `sends nothing at a reconnection while hidden and without a run`() = runWithSyncedTalk {
+        platform.sentMessages.clear()
+
+        controller.connectIfNeeded()
+        advanceTime(60_000)
+
+        assertEquals(emptyList(), platform.sentMessages)
+    }
+
+    @Test
+    fun `sends nothing after a background launch without stored state`() = scope.runTest {
+        restartApp()
+
+        advanceTime(60_000)
+
+        assertEquals(emptyList(), platform.sentMessages)
+    }
+
+    @Test
+    fun `syncs when the app becomes visible`() = runWithSyncedTalk {
+        platform.sentMessages.clear()
+
+        controller.setAppVisible(true)
+        scope.runCurrent()
+
+        assertIs<WatchMessage.Status>(platform.sentMessages.first())
+    }
+
+    @Test
+    fun `retries an ended run while hidden`() = runWithSyncedTalk {
+        submitInput(WatchInput.Start("talk"))
+        submitInput(WatchInput.Command(WatchAction.END))
+        platform.sentMessages.clear()
+
+        advanceTime(2000)
+
+        assertIs<WatchMessage.RunSnapshot>(platform.sentMessages.last())
+    }
+
+    @Test
     fun `leaves no talk content on disk after a wipe`() = runWithSyncedTalk {
         submitInput(WatchInput.Start("talk"))
 
@@ -162,7 +202,14 @@ class WatchControllerTest {
 
         submitInput(WatchInput.Start("talk"))
 
-        assertTrue(getViewState().hasStorageError)
+        assertEquals(listOf(Notice.STORAGE_ERROR), getViewState().notices)
+    }
+
+    @Test
+    fun `asks for a watch update after a message with a newer version`() = runWithSyncedTalk {
+        submitInput(WatchInput.Receive("""{"protocolVersion":2}"""))
+
+        assertEquals(listOf(Notice.UPDATE_WATCH), getViewState().notices)
     }
 
     @Test

@@ -5,6 +5,7 @@ import app.speakertimer.core.buildRunPlan
 import app.speakertimer.core.buildSection
 import app.speakertimer.core.buildStoredRun
 import app.speakertimer.core.run.HapticPattern
+import app.speakertimer.core.run.RunEvent
 import app.speakertimer.core.run.RunPlan
 import app.speakertimer.core.run.RunZone
 import app.speakertimer.core.run.ZoneLevel
@@ -23,8 +24,34 @@ class RunViewStateTest {
         ),
     )
 
-    private fun getViewState(plan: RunPlan, atMs: Long) =
-        createRunViewState(buildStoredRun(plan), buildReading(atMs))
+    private fun getViewState(plan: RunPlan, atMs: Long, vararg events: RunEvent): RunViewState {
+        val run = buildStoredRun(plan, events.toList())
+        return createRunViewState(run, hasAdvancedControls = false, buildReading(atMs))
+    }
+
+    @Test
+    fun `has the over-time status from time up`() {
+        assertEquals(TimerStatus.OVER_TIME, getViewState(fiveMinutePlan, atMs = 300_000).status)
+    }
+
+    @Test
+    fun `has the paused status during a paused overrun`() {
+        val pause = RunEvent.Pause("pause", atMs = 310_000, elapsedMs = 310_000)
+
+        assertEquals(TimerStatus.PAUSED, getViewState(fiveMinutePlan, 320_000, pause).status)
+    }
+
+    @Test
+    fun `replaces running seconds in ambient mode`() {
+        assertEquals("4:--", getViewState(fiveMinutePlan, atMs = 16_000).ambientCountdown)
+    }
+
+    @Test
+    fun `keeps paused seconds in ambient mode`() {
+        val pause = RunEvent.Pause("pause", atMs = 16_000, elapsedMs = 16_000)
+
+        assertEquals("4:44", getViewState(fiveMinutePlan, 20_000, pause).ambientCountdown)
+    }
 
     @Test
     fun `counts down the current section`() {
