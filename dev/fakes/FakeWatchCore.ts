@@ -12,6 +12,7 @@ import { decodeWatchMessage } from '../../src/domain/watch/decodeWatchMessage';
 import { estimatePeerTimeMs, MAX_ROUND_TRIP_MS } from '../../src/domain/watch/estimatePeerTimeMs';
 import { getNewEvents } from '../../src/domain/watch/getNewEvents';
 import { isSameTalkVersion } from '../../src/domain/watch/isSameTalkVersion';
+import { RETRY_DELAYS_MS } from '../../src/domain/watch/retryDelays';
 import {
   runEventSchema,
   runPlanSchema,
@@ -21,7 +22,6 @@ import {
   type WatchMessage,
 } from '../../src/domain/watch/WatchMessage';
 
-const RETRY_DELAYS_MS = [2000, 4000, 8000, 16_000, 32_000];
 const ANCHOR_REFRESH_INTERVAL_MS = 60_000;
 const INACTIVITY_TIMEOUT_MS = 6 * 3_600_000;
 const MAX_TICK_GAP_MS = 3000;

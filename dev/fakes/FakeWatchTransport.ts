@@ -5,11 +5,14 @@ import type {
   WatchTransportEvent,
 } from '../../src/services/WatchTransport';
 
-export class FakeWatchTransport implements WatchTransport {
-  /** Receives every message that the phone sends, whether or not the watch is reachable. */
-  onSend: (watchId: string, message: string, queueKey: string | null) => void = () => {};
+type PairedWatch = {
+  device: WatchDevice;
+  /** Gets every message sent to this watch, whether or not it is reachable. */
+  receiveMessage(message: string, queueKey: string | null): void;
+};
 
-  private watches: WatchDevice[] = [];
+export class FakeWatchTransport implements WatchTransport {
+  private readonly watches: PairedWatch[] = [];
   private inbox: WatchInboxEntry[] = [];
   private receivedCount = 0;
   private readonly listeners: Record<WatchTransportEvent, Set<() => void>> = {
@@ -18,11 +21,11 @@ export class FakeWatchTransport implements WatchTransport {
   };
 
   getWatches(): Promise<WatchDevice[]> {
-    return Promise.resolve(this.watches);
+    return Promise.resolve(this.watches.map((watch) => watch.device));
   }
 
   sendMessage(watchId: string, message: string, queueKey: string | null): Promise<void> {
-    this.onSend(watchId, message, queueKey);
+    this.watches.find((watch) => watch.device.id === watchId)?.receiveMessage(message, queueKey);
     return Promise.resolve();
   }
 
@@ -40,14 +43,18 @@ export class FakeWatchTransport implements WatchTransport {
     return () => this.listeners[event].delete(listener);
   }
 
-  setWatches(watches: WatchDevice[]): void {
-    this.watches = watches;
-    this.listeners.onWatchesChange.forEach((listener) => listener());
+  pairWatch(watch: PairedWatch): void {
+    this.watches.push(watch);
+    this.emitEvent('onWatchesChange');
   }
 
   receiveMessage(watchId: string, message: string): void {
     this.receivedCount += 1;
     this.inbox = [...this.inbox, { id: String(this.receivedCount), watchId, message }];
-    this.listeners.onInboxChange.forEach((listener) => listener());
+    this.emitEvent('onInboxChange');
+  }
+
+  emitEvent(event: WatchTransportEvent): void {
+    this.listeners[event].forEach((listener) => listener());
   }
 }

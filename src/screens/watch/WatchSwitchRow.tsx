@@ -13,10 +13,12 @@ export const WatchSwitchRow = observer(function WatchSwitchRow({
   const { t } = useTranslation();
   const { settingsStore, watchStore } = useStores();
   const device = watchStore.findDevice(watchId);
-  const linkState = watchId === settingsStore.settings.selectedWatchId ? watchStore.linkState : null;
+  const linkState =
+    watchId === settingsStore.settings.selectedWatchId ? watchStore.linkState : null;
 
   function getDescription(): string | undefined {
-    if (linkState !== null) return `${t(`watch.state.${linkState}`)}\n${t(`watch.hint.${linkState}`)}`;
+    if (linkState !== null)
+      return `${t(`watch.state.${linkState}`)}\n${t(`watch.hint.${linkState}`)}`;
     return device?.isAppInstalled ? undefined : t('watch.state.appMissing');
   }
 

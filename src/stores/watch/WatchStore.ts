@@ -3,7 +3,10 @@ import type { Database } from '../../database/openDatabase';
 import { WatchSyncRepository } from '../../database/WatchSyncRepository';
 import type { HapticPattern } from '../../domain/run/getRunSignals';
 import type { Run } from '../../domain/run/Run';
-import type { CustomisableSignal, WatchHapticPatterns } from '../../domain/watch/WatchHapticPatterns';
+import type {
+  CustomisableSignal,
+  WatchHapticPatterns,
+} from '../../domain/watch/WatchHapticPatterns';
 import type { MessageOfType, WatchMessage } from '../../domain/watch/WatchMessage';
 import type { Services } from '../../services/Services';
 import type { WatchDevice } from '../../services/WatchTransport';

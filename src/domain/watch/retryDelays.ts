@@ -1,0 +1,1 @@
+export const RETRY_DELAYS_MS = [2000, 4000, 8000, 16_000, 32_000];

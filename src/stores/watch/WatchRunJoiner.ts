@@ -1,0 +1,68 @@
+import type { Run } from '../../domain/run/Run';
+import { estimatePeerTimeMs, MAX_ROUND_TRIP_MS } from '../../domain/watch/estimatePeerTimeMs';
+import { restoreCues } from '../../domain/watch/restoreCues';
+import type { MessageOfType } from '../../domain/watch/WatchMessage';
+import type { Services } from '../../services/Services';
+import type { RunStore } from '../run/RunStore';
+import type { SavedRunStore } from '../SavedRunStore';
+import type { WatchContent } from './WatchContent';
+import type { WatchLink } from './WatchLink';
+
+/** Makes a run that is in progress on the selected watch the current run of an idle phone. */
+export class WatchRunJoiner {
+  /** By run id. `sentAtMs` is monotonic. */
+  private readonly pendingPings = new Map<string, { pingId: string; sentAtMs: number }>();
+
+  constructor(
+    private readonly services: Pick<Services, 'clock' | 'createId'>,
+    private readonly stores: { runStore: RunStore; savedRunStore: SavedRunStore },
+    private readonly content: WatchContent,
+    private readonly link: WatchLink,
+  ) {}
+
+  /** Asks the watch whether `run` is still open, and for its `atMs`, if the phone could join it. */
+  requestRunTime(watchId: string, run: Run): void {
+    if (!this.canJoinRun(watchId, run)) return;
+    const pingId = this.services.createId();
+    this.pendingPings.set(run.id, { pingId, sentAtMs: this.readMonotonicMs() });
+    this.link.sendMessages(watchId, [{ type: 'ping', pingId, runId: run.id }]);
+  }
+
+  async handlePong(watchId: string, pong: MessageOfType<'pong'>): Promise<void> {
+    const pendingPing = [...this.pendingPings].find(([, { pingId }]) => pingId === pong.pingId);
+    if (!pendingPing) return;
+    const [runId, { sentAtMs }] = pendingPing;
+    this.pendingPings.delete(runId);
+    const receivedAtMs = this.readMonotonicMs();
+    const roundTripMs = receivedAtMs - sentAtMs;
+    if (pong.atMs === null || roundTripMs > MAX_ROUND_TRIP_MS) return;
+
+    const storedRun = await this.stores.savedRunStore.loadRun(runId);
+    if (!storedRun || !this.canJoinRun(watchId, storedRun.run)) return;
+    const loadDurationMs = this.readMonotonicMs() - receivedAtMs;
+    this.joinRun(storedRun.run, estimatePeerTimeMs(pong.atMs, roundTripMs) + loadDurationMs);
+  }
+
+  /** A talk that is ready on the phone may be started from the watch. */
+  private canJoinRun(watchId: string, run: Run): boolean {
+    const { readyRun, unfinishedSession } = this.stores.runStore;
+    const isReadyTalk =
+      run.source === 'watch' && run.talkId !== null && run.talkId === readyRun?.setup.talkId;
+    const isPhoneAvailable = readyRun ? isReadyTalk : unfinishedSession === null;
+    return (
+      isPhoneAvailable && watchId === this.content.selectedWatchId && run.abandonedAtMs !== null
+    );
+  }
+
+  private joinRun(run: Run, atMs: number): void {
+    const { runStore } = this.stores;
+    const talk = this.content.getTalkSnapshots().find(({ talkId }) => talkId === run.talkId);
+    const plan = restoreCues(run.plan, talk?.sections ?? []);
+    const { mode, preflight } = runStore.readyRun?.setup ?? run;
+    runStore.openSession({ ...run, plan, mode, preflight, abandonedAtMs: null }, atMs);
+  }
+
+  private readMonotonicMs(): number {
+    return Math.floor(this.services.clock.getReading().monotonicMs);
+  }
+}

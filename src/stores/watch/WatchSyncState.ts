@@ -1,0 +1,68 @@
+import { action, makeObservable, observableRef, runInAction } from 'mobx';
+import type { WatchSyncRepository } from '../../database/WatchSyncRepository';
+import {
+  EMPTY_WATCH_SYNC_RECORD,
+  type KnownWatch,
+  type WatchSyncRecord,
+} from '../../domain/watch/WatchSyncRecord';
+import type { WriteQueue } from '../WriteQueue';
+
+/** What the phone stores about its watches. Each change applies at once and is then written. */
+export class WatchSyncState {
+  record: WatchSyncRecord = EMPTY_WATCH_SYNC_RECORD;
+
+  constructor(
+    private readonly repository: WatchSyncRepository,
+    private readonly writeQueue: WriteQueue,
+  ) {
+    makeObservable(this, { record: observableRef, updateRecord: action });
+  }
+
+  async load(): Promise<void> {
+    const storedRecord = await this.repository.record.loadValue();
+    runInAction(() => {
+      this.record = storedRecord ?? EMPTY_WATCH_SYNC_RECORD;
+    });
+  }
+
+  findWatch(watchId: string | null): KnownWatch | undefined {
+    return this.record.watches.find((watch) => watch.id === watchId);
+  }
+
+  updateRecord(changes: Partial<WatchSyncRecord>): void {
+    this.record = { ...this.record, ...changes };
+    this.writeQueue.enqueueWrite('watchSync', () => this.repository.record.saveValue(this.record));
+  }
+
+  updateWatch(watchId: string, changes: Partial<KnownWatch>): void {
+    const watches = this.record.watches.map((watch) =>
+      watch.id === watchId ? { ...watch, ...changes } : watch,
+    );
+    this.updateRecord({ watches });
+  }
+
+  async recordWipe(): Promise<void> {
+    const revision = this.record.revision + 1;
+    const watches = this.record.watches.map((watch) => ({ ...watch, isInSync: false, talks: [] }));
+    this.updateRecord({ ...EMPTY_WATCH_SYNC_RECORD, revision, wipeRevision: revision, watches });
+    await this.waitForWrites();
+  }
+
+  async hasImportedRun(runId: string): Promise<boolean> {
+    return (await this.loadImportedRunIds()).includes(runId);
+  }
+
+  async addImportedRun(runId: string): Promise<void> {
+    const runIds = await this.loadImportedRunIds();
+    if (!runIds.includes(runId)) await this.repository.importedRunIds.saveValue([...runIds, runId]);
+  }
+
+  /** Rejects unless every pending write of the app succeeds. */
+  async waitForWrites(): Promise<void> {
+    if (!(await this.writeQueue.flushWrites())) throw new Error('A pending database write failed');
+  }
+
+  private async loadImportedRunIds(): Promise<string[]> {
+    return (await this.repository.importedRunIds.loadValue()) ?? [];
+  }
+}
