@@ -73,6 +73,10 @@ module.exports = defineConfig([
     },
   },
   {
+    files: TEST_FILES,
+    rules: { 'import/no-restricted-paths': 'off' },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

@@ -5,8 +5,8 @@ import type { RunSection } from '../run/RunPlan';
 import { floorToSeconds } from '../time/floorToSeconds';
 
 /**
- * Only `measured` is speaking time that statistics may use. `automatic` was ended by auto-advance;
- * `interrupted` was current when the run was abandoned, or ended before its last section.
+ * Only `measured` is speaking time that statistics may use. Auto-advance started or ended an
+ * `automatic` section. An `interrupted` one was current when the run was abandoned or ended early.
  */
 export type SectionStatus = 'measured' | 'automatic' | 'interrupted' | 'skipped' | 'notReached';
 
@@ -36,7 +36,8 @@ function getSectionStatus(progress: RunProgress, index: number): SectionStatus {
   const mark = progress.marks[index];
   if (!mark) return 'notReached';
   if (mark.skipped) return 'skipped';
-  if (progress.autoAdvancedSectionIds.includes(mark.sectionId)) return 'automatic';
+  const boundingIds = [progress.marks[index - 1]?.sectionId, mark.sectionId];
+  if (progress.autoAdvancedSectionIds.some((id) => boundingIds.includes(id))) return 'automatic';
   const hasEndedEarly = index === progress.sectionIndex && index < progress.sections.length - 1;
   return mark.endedAtMs === null || hasEndedEarly ? 'interrupted' : 'measured';
 }
