@@ -1,0 +1,5 @@
+module.exports = {
+  rootDir: '../..',
+  roots: ['<rootDir>/test/e2e'],
+  testTimeout: 240_000,
+};
