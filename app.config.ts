@@ -6,7 +6,8 @@ const DARK_BACKGROUND_COLOUR = '#0E1016';
 
 /** docs/releasing.md lists the variables. An empty value counts as unset. */
 function getSetting(name: string): string | undefined {
-  return process.env[name]?.trim() || undefined;
+  const environment: Record<string, string | undefined> = process.env;
+  return environment[name]?.trim() || undefined;
 }
 
 const purchaseServerUrl = getSetting('PURCHASE_SERVER_URL');
