@@ -3,6 +3,7 @@ import { use, type ReactElement } from 'react';
 import { App } from '../../src/App';
 import { createPreviewServices } from './createPreviewServices';
 import { DialogHost } from './DialogHost';
+import './preview.css';
 
 const pendingServices = createPreviewServices(new URLSearchParams(location.search));
 

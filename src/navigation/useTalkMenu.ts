@@ -5,6 +5,7 @@ import { MAX_TITLE_LENGTH, type Talk } from '../domain/talk/Talk';
 import { truncateText } from '../domain/text/truncateText';
 import { useAppNavigation } from './routes';
 import { useCreateTalk } from './useCreateTalk';
+import { useTalkFiles } from './useTalkFiles';
 import { useTierGate } from './useTierGate';
 
 /** Returns a function that shows the actions on a talk, for its card and its editor. */
@@ -14,6 +15,7 @@ export function useTalkMenu(): (talk: Talk) => void {
   const createTalk = useCreateTalk();
   const { showConfirmation, showMenu } = useDialogs();
   const { ensureTalkQuota } = useTierGate();
+  const { shareTalk } = useTalkFiles();
   const { talkStore } = useStores();
 
   function duplicateTalk(talk: Talk): void {
@@ -50,6 +52,7 @@ export function useTalkMenu(): (talk: Talk) => void {
         label: t('common.screenTitles.History'),
         onSelect: () => navigation.navigate('History', { talkId }),
       },
+      { label: t('home.talkMenu.share'), onSelect: () => shareTalk(talk) },
       { label: t('home.talkMenu.duplicate'), onSelect: () => duplicateTalk(talk) },
       {
         label: t(talk.isArchived ? 'home.talkMenu.unarchive' : 'home.talkMenu.archive'),

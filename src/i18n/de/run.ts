@@ -41,6 +41,7 @@ export const run = {
     addMinute: 'Eine Minute mehr',
     subtractMinute: 'Eine Minute weniger',
     showTimeOfDay: 'Uhrzeit anzeigen',
+    home: 'Übersicht',
   },
   recovery: {
     title: 'Aufholplan',

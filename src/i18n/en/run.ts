@@ -41,6 +41,7 @@ export const run = {
     addMinute: 'One minute more',
     subtractMinute: 'One minute less',
     showTimeOfDay: 'Show time of day',
+    home: 'Home',
   },
   recovery: {
     title: 'Recovery plan',

@@ -41,6 +41,7 @@ export const run = {
     addMinute: 'Un minuto más',
     subtractMinute: 'Un minuto menos',
     showTimeOfDay: 'Mostrar la hora',
+    home: 'Inicio',
   },
   recovery: {
     title: 'Plan de ajuste',

@@ -42,6 +42,7 @@ export const run = {
     addMinute: 'Une minute de plus',
     subtractMinute: 'Une minute de moins',
     showTimeOfDay: 'Afficher l’heure',
+    home: 'Accueil',
   },
   recovery: {
     title: 'Plan de rattrapage',

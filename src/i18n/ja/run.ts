@@ -41,6 +41,7 @@ export const run = {
     addMinute: '1分増やす',
     subtractMinute: '1分減らす',
     showTimeOfDay: '現在時刻を表示',
+    home: 'ホーム',
   },
   recovery: {
     title: '挽回プラン',

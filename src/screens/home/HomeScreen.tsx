@@ -1,8 +1,9 @@
+import FileInput from 'lucide-react-native/icons/file-input';
 import Presentation from 'lucide-react-native/icons/presentation';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ListScreen } from '../../components/ListScreen';
@@ -11,6 +12,7 @@ import { StateMessage } from '../../components/StateMessage';
 import { useStores } from '../../components/StoresContext';
 import { TIER_LIMITS } from '../../domain/entitlement/tierRules';
 import type { ScreenProps } from '../../navigation/routes';
+import { useTalkFiles } from '../../navigation/useTalkFiles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { CurrentRunCard } from './CurrentRunCard';
 import { NewTalkButtons } from './NewTalkButtons';
@@ -22,6 +24,7 @@ export const HomeScreen = observer(function HomeScreen({
 }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const { entitlementStore, talkStore } = useStores();
+  const { importTalk } = useTalkFiles();
   return (
     <ListScreen
       data={talkStore.activeTalks}
@@ -54,12 +57,23 @@ export const HomeScreen = observer(function HomeScreen({
           message={t('home.empty.message')}
         />
       }
+      afterItems={
+        <View style={styles.importRow}>
+          <Button
+            variant="text"
+            Icon={FileInput}
+            label={t('home.importTalk')}
+            onPress={importTalk}
+          />
+        </View>
+      }
       footer={<NewTalkButtons />}
     />
   );
 });
 
 const styles = StyleSheet.create({
+  importRow: { alignItems: 'center' },
   quotaRow: {
     minHeight: MIN_TOUCH_SIZE,
     alignContent: 'center',

@@ -78,7 +78,9 @@ export const LandscapeLayout = observer(function LandscapeLayout({
           <SecondaryControls run={run} />
           <UndoButton session={session} />
         </RunButtonRow>
-        <PrimaryControl run={run} />
+        <RunButtonRow style={styles.flexible}>
+          <PrimaryControl run={run} />
+        </RunButtonRow>
       </RunButtonRow>
     </View>
   );

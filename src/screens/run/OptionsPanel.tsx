@@ -20,7 +20,7 @@ export const OptionsPanel = observer(function OptionsPanel({
       title={t('run.options.title')}
       buttons={
         <>
-          <RunButton label={t('common.screenTitles.Home')} onPress={() => navigation.popToTop()} />
+          <RunButton label={t('run.options.home')} onPress={() => navigation.popToTop()} />
           <RunButton isPrimary label={t('common.done')} onPress={() => screenStore.closePanel()} />
         </>
       }

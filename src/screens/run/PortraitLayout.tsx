@@ -54,16 +54,12 @@ export const PortraitLayout = observer(function PortraitLayout({
               </RunText>
             )}
           </ScrollView>
-          {session?.undoableEvent && (
-            <RunButtonRow>
-              <UndoButton session={session} />
-            </RunButtonRow>
-          )}
           <RunButtonRow style={{ minHeight: height * PRIMARY_CONTROL_HEIGHT_RATIO }}>
             <PrimaryControl run={run} />
           </RunButtonRow>
           <RunButtonRow>
             <SecondaryControls run={run} />
+            <UndoButton session={session} />
           </RunButtonRow>
         </>
       )}

@@ -1,4 +1,3 @@
-import Scissors from 'lucide-react-native/icons/scissors';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,20 +15,17 @@ export function RecoveryBanner({ onPress }: { onPress: () => void }): ReactEleme
       style={[styles.banner, { backgroundColor: control, borderColor: foreground }]}
     >
       <RunText style={styles.label}>{t('run.recovery.title')}</RunText>
-      <Scissors size={22} color={foreground} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
+    justifyContent: 'center',
     minHeight: MIN_RUN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md - 2,
     borderWidth: 2,
     borderRadius: RADIUS.card,
   },
-  label: { flex: 1, fontWeight: '600' },
+  label: { fontWeight: '600', textAlign: 'center' },
 });

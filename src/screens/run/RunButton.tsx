@@ -30,6 +30,7 @@ export function RunButton({
       style={[styles.button, { backgroundColor }]}
     >
       <RunText
+        size={isPrimary ? 'medium' : 'small'}
         numberOfLines={1}
         adjustsFontSizeToFit
         style={[styles.label, isPrimary && { color: palette.background }]}
@@ -42,7 +43,9 @@ export function RunButton({
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '28%',
     justifyContent: 'center',
     minHeight: MIN_RUN_TOUCH_SIZE,
     paddingHorizontal: SPACING.xs,

@@ -46,11 +46,12 @@ export const RunView = observer(function RunView({ run }: { run: CurrentRun }): 
     paddingLeft: Math.max(insets.left + SPACING.xs, SPACING.lg),
     paddingRight: Math.max(insets.right + SPACING.xs, SPACING.lg),
   };
-  const Layout = width > height ? LandscapeLayout : PortraitLayout;
+  const isLandscape = width > height;
+  const Layout = isLandscape ? LandscapeLayout : PortraitLayout;
   const Panel = openPanel && PANELS[openPanel];
   return (
     <ZonePaletteContext value={palette}>
-      <StatusBar style={palette.isDark ? 'light' : 'dark'} />
+      <StatusBar style={palette.isDark ? 'light' : 'dark'} hidden={isLandscape} />
       <View
         testID="run-screen"
         style={[styles.screen, padding, { backgroundColor: palette.background }]}
