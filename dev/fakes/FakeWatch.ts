@@ -5,6 +5,8 @@ import type { WatchDevice } from '../../src/services/WatchTransport';
 import type { FakeServices } from './FakeServices';
 import { createEmptyWatchStorage, FakeWatchCore } from './FakeWatchCore';
 
+export type PhoneServices = Pick<FakeServices, 'clock' | 'createId' | 'watchTransport'>;
+
 /** A paired watch whose link delivers at once while it is reachable, and loses all else. */
 export class FakeWatch {
   readonly receivedMessages: string[] = [];
@@ -14,7 +16,7 @@ export class FakeWatch {
   device: WatchDevice;
 
   constructor(
-    private readonly services: Pick<FakeServices, 'clock' | 'createId' | 'watchTransport'>,
+    private readonly services: PhoneServices,
     deviceFields: Partial<WatchDevice> = {},
   ) {
     this.device = {

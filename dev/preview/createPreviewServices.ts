@@ -6,6 +6,7 @@ import { FakeTimePicker } from '../fakes/FakeTimePicker';
 import { seedDevice } from '../fakes/seedDevice';
 import { browserFileService } from './browserFileService';
 import { openBrowserDatabase } from './openBrowserDatabase';
+import { pairPreviewWatch } from './pairPreviewWatch';
 
 const browserStorage: SecureStorage = {
   getItem: (key) => Promise.resolve(localStorage.getItem(key)),
@@ -41,5 +42,6 @@ export async function createPreviewServices(
   };
   if (options.has('pro')) await seedDevice(services, { tier: 'pro' });
   if (options.has('sample')) await seedDevice(services, createSampleData(Date.now()));
+  if (options.has('watch')) pairPreviewWatch(services);
   return services;
 }

@@ -9,7 +9,7 @@ export const watch = {
   state: {
     connected: 'Verbunden',
     syncing: 'Vorträge werden gesendet …',
-    unreachable: 'Kein Kontakt',
+    unreachable: 'Nicht erreichbar',
     appMissing: 'App nicht installiert',
     phoneOutdated: 'Update nötig',
     watchOutdated: 'Update nötig',

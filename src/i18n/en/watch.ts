@@ -9,7 +9,7 @@ export const watch = {
   state: {
     connected: 'Connected',
     syncing: 'Sending talks…',
-    unreachable: 'Not in contact',
+    unreachable: 'Not reachable',
     appMissing: 'App not installed',
     phoneOutdated: 'Update needed',
     watchOutdated: 'Update needed',

@@ -9,7 +9,7 @@ export const watch = {
   state: {
     connected: 'Conectado',
     syncing: 'Enviando charlas…',
-    unreachable: 'Sin contacto',
+    unreachable: 'Sin conexión',
     appMissing: 'App no instalada',
     phoneOutdated: 'Hay que actualizar',
     watchOutdated: 'Hay que actualizar',

@@ -10,7 +10,7 @@ export const watch = {
   state: {
     connected: '接続済み',
     syncing: 'トークを送信中…',
-    unreachable: '通信していません',
+    unreachable: '未接続',
     appMissing: 'アプリ未インストール',
     phoneOutdated: 'アップデートが必要',
     watchOutdated: 'アップデートが必要',

@@ -1,11 +1,14 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
-import { RowContent } from '../../components/RowContent';
 import { RowGroup } from '../../components/RowGroup';
+import { SplitRow } from '../../components/SplitRow';
 import { useStores } from '../../components/StoresContext';
+import { SPACING } from '../../theme/metrics';
 import { WatchSelection } from './WatchSelection';
 
 export const WatchPreflight = observer(function WatchPreflight(): ReactElement | null {
@@ -23,16 +26,21 @@ export const WatchPreflight = observer(function WatchPreflight(): ReactElement |
   const device = watchStore.findDevice(settingsStore.settings.selectedWatchId);
   return (
     <RowGroup title={t('watch.title')} note={t(`watch.hint.${linkState}`)}>
-      <RowContent label={device?.name ?? t('watch.selectedWatch')}>
+      <SplitRow style={styles.stateRow}>
+        <AppText>{device?.name ?? t('watch.selectedWatch')}</AppText>
         <Badge label={t(`watch.state.${linkState}`)} tone={isLinked ? 'success' : 'warning'} />
-      </RowContent>
+      </SplitRow>
       <ListRow
         variant="action"
         label={t('watch.testVibration')}
-        description={hasSentTest ? t('watch.testVibrationSent') : undefined}
+        description={hasSentTest && isLinked ? t('watch.testVibrationSent') : undefined}
         isDisabled={!isLinked}
         onPress={sendHapticTest}
       />
     </RowGroup>
   );
+});
+
+const styles = StyleSheet.create({
+  stateRow: { paddingVertical: SPACING.md },
 });

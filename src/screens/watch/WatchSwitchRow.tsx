@@ -17,9 +17,9 @@ export const WatchSwitchRow = observer(function WatchSwitchRow({
     watchId === settingsStore.settings.selectedWatchId ? watchStore.linkState : null;
 
   function getDescription(): string | undefined {
-    if (linkState !== null)
-      return `${t(`watch.state.${linkState}`)}\n${t(`watch.hint.${linkState}`)}`;
-    return device?.isAppInstalled ? undefined : t('watch.state.appMissing');
+    if (linkState === null) return device?.isAppInstalled ? undefined : t('watch.state.appMissing');
+    const state = t(`watch.state.${linkState}`);
+    return watchStore.isLinked ? state : `${state}\n${t(`watch.hint.${linkState}`)}`;
   }
 
   return (

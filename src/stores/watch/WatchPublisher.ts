@@ -84,7 +84,7 @@ export class WatchPublisher {
     this.syncState.updateWatch(watch.id, { talks, isInSync: messages.length === 0 });
     this.link.sendMessages(watch.id, messages);
     // A repeated status does not restart the retries, so they end if the watch makes no progress.
-    if (!compareStructural(watch, this.syncState.findWatch(watch.id))) this.scheduleRetry(0);
+    if (watch !== this.syncState.findWatch(watch.id)) this.scheduleRetry(0);
   }
 
   private createStatusReply(

@@ -1,3 +1,4 @@
+import { compareStructural } from 'mobx';
 import type { Run } from '../../domain/run/Run';
 import { convertSnapshotToRun } from '../../domain/watch/convertSnapshotToRun';
 import { getNewEvents } from '../../domain/watch/getNewEvents';
@@ -59,11 +60,13 @@ export class WatchRunMerger {
     const { session } = this.runStore;
     if (session?.run.id === run.id) {
       const { events } = session.run;
-      session.updateRun({ events: [...events, ...getNewEvents(events, update.events)] });
+      const newEvents = getNewEvents(events, update.events);
+      if (newEvents.length > 0) session.updateRun({ events: [...events, ...newEvents] });
       return session.run;
     }
     const mergedRun = mergeIntoSavedRun(run, update);
-    this.savedRunStore.saveRun({ run: mergedRun, anchor: null });
+    const hasChanged = !compareStructural(mergedRun, run);
+    if (hasChanged) this.savedRunStore.saveRun({ run: mergedRun, anchor: null });
     return mergedRun;
   }
 }

@@ -1,4 +1,4 @@
-import { action, makeObservable, observableRef, runInAction } from 'mobx';
+import { action, compareStructural, makeObservable, observableRef, runInAction } from 'mobx';
 import type { WatchSyncRepository } from '../../database/WatchSyncRepository';
 import {
   EMPTY_WATCH_SYNC_RECORD,
@@ -30,7 +30,9 @@ export class WatchSyncState {
   }
 
   updateRecord(changes: Partial<WatchSyncRecord>): void {
-    this.record = { ...this.record, ...changes };
+    const record = { ...this.record, ...changes };
+    if (compareStructural(record, this.record)) return;
+    this.record = record;
     this.writeQueue.enqueueWrite('watchSync', () => this.repository.record.saveValue(this.record));
   }
 
