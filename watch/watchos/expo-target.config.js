@@ -1,3 +1,6 @@
+// This directory must have no PrivacyInfo.xcprivacy. `pod install` adds the phone app's manifest to
+// every application target, and a second one fails the build with "Multiple commands produce".
+
 /** @type {import('@bacons/apple-targets/app.plugin').Config} */
 module.exports = {
   type: 'watch',
