@@ -23,7 +23,7 @@ export type SectionResult = {
 
 export type RunState = RunProgress['state'] | 'abandoned';
 
-export type RunResult = {
+export type RunResult = Pick<Run, 'mode' | 'isPartial'> & {
   state: RunState;
   durationSec: number;
   /** The target after mid-run adjustments. */
@@ -55,6 +55,8 @@ export function getRunResult(run: Run): RunResult {
   const isAbandoned = progress.state !== 'ended' && run.abandonedAtMs !== null;
   const durationSec = floorToSeconds(progress.elapsedMs);
   return {
+    mode: run.mode,
+    isPartial: run.isPartial,
     state: isAbandoned ? 'abandoned' : progress.state,
     durationSec,
     targetSec: progress.targetSec,

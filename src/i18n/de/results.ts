@@ -1,11 +1,8 @@
 export const results = {
   runAgain: 'Noch einmal',
-  abandoned: 'Abgebrochen',
   stillSpeaking: 'Sprichst du noch?',
   legend: 'Geplant (grau) und tatsächlich',
   actualOfPlanned: '{{actual}} von {{planned}}',
-  notReached: 'Nicht erreicht',
-  skipped: 'Übersprungen',
   openTalk: 'Vortrag öffnen',
   saveAsTalk: 'Als Vortrag speichern',
   discard: {
@@ -17,5 +14,35 @@ export const results = {
   missing: {
     title: 'Dieses Ergebnis gibt es nicht mehr',
     message: 'Es wurde verworfen oder durch ein Backup ersetzt.',
+  },
+  target: 'Ziel {{duration}}',
+  planned: '{{planned}} geplant',
+  cutTo: 'Auf {{duration}} gekürzt',
+  percent: '{{percent}} %',
+  speakerShare: '{{actualPct}} % der Zeit, {{plannedPct}} % geplant',
+  partlyMeasured: 'Nicht jeder Abschnitt wurde gemessen',
+  sources: {
+    phone: 'Telefon',
+    watch: 'Uhr',
+  },
+  outcomes: {
+    complete: 'Vollständig',
+    endedEarly: 'Vorzeitig beendet',
+    partial: 'Teilprobe',
+    abandoned: 'Abgebrochen',
+  },
+  statuses: {
+    measured: 'Gemessen',
+    automatic: 'Automatisch gewechselt',
+    interrupted: 'Unterbrochen',
+    skipped: 'Übersprungen',
+    notReached: 'Nicht erreicht',
+  },
+  remarks: {
+    abandoned: 'Dieser Durchlauf wurde nie beendet und zählt nicht zur Statistik.',
+    targetChanged: 'Das Ziel wurde im Durchlauf von {{from}} auf {{to}} geändert.',
+    automatic: 'Automatisch gewechselte Abschnitte zählen nicht als gemessene Redezeit.',
+    watch: 'Dieser Durchlauf wurde auf der Uhr gestartet.',
+    failedChecks: 'Im Startcheck fehlgeschlagen: {{checks}}',
   },
 };

@@ -1,11 +1,8 @@
 export const results = {
   runAgain: 'Run again',
-  abandoned: 'Abandoned',
   stillSpeaking: 'Still speaking?',
   legend: 'Planned (grey) and actual',
   actualOfPlanned: '{{actual}} of {{planned}}',
-  notReached: 'Not reached',
-  skipped: 'Skipped',
   openTalk: 'Open talk',
   saveAsTalk: 'Save as talk',
   discard: {
@@ -17,5 +14,35 @@ export const results = {
   missing: {
     title: 'This result is gone',
     message: 'It was discarded or replaced by a backup.',
+  },
+  target: 'Target {{duration}}',
+  planned: '{{planned}} planned',
+  cutTo: 'Cut to {{duration}}',
+  percent: '{{percent}}%',
+  speakerShare: '{{actualPct}}% of the time, {{plannedPct}}% planned',
+  partlyMeasured: 'Not every section was measured',
+  sources: {
+    phone: 'Phone',
+    watch: 'Watch',
+  },
+  outcomes: {
+    complete: 'Complete',
+    endedEarly: 'Ended early',
+    partial: 'Partial rehearsal',
+    abandoned: 'Abandoned',
+  },
+  statuses: {
+    measured: 'Measured',
+    automatic: 'Auto-advanced',
+    interrupted: 'Interrupted',
+    skipped: 'Skipped',
+    notReached: 'Not reached',
+  },
+  remarks: {
+    abandoned: 'This run was never ended, so it stays out of statistics.',
+    targetChanged: 'The target changed from {{from}} to {{to}} during the run.',
+    automatic: 'Auto-advanced sections don’t count as measured speaking time.',
+    watch: 'This run was started on the watch.',
+    failedChecks: 'Failed in Preflight: {{checks}}',
   },
 } as const;

@@ -1,1 +1,52 @@
-export const report = {};
+export const report = {
+  export: 'Exportar',
+  formats: {
+    pdf: 'Informe PDF',
+    csv: 'Hoja de cálculo CSV',
+  },
+  progress: 'Preparando la exportación',
+  failed: {
+    title: 'No se pudo exportar',
+    message: 'Tus resultados no han cambiado. Revisa el espacio libre y vuelve a intentarlo.',
+  },
+  historyFileName: '{{title}} historial {{date}}',
+  runCategory: 'Informe de tiempos',
+  historyCategory: 'Historial de tiempos',
+  modes: {
+    all: 'Sesiones en directo y ensayos',
+    live: 'Sesiones en directo',
+    practice: 'Ensayos',
+  },
+  until: 'Hasta el {{date}}',
+  duration: 'Duración',
+  target: 'Objetivo',
+  difference: 'Diferencia',
+  planned: 'Previsto',
+  actual: 'Real',
+  share: 'Parte',
+  section: 'Sección',
+  sections: 'Secciones',
+  runs: 'Sesiones',
+  runLimit:
+    'Las {{limit}} sesiones más recientes de {{total}}. La exportación CSV las incluye todas.',
+  talkLimit:
+    'Se muestran las secciones de las {{limit}} charlas editadas más recientemente, de un total de {{total}}.',
+  csv: {
+    startedAt: 'Inicio',
+    talk: 'Charla',
+    mode: 'Tipo',
+    source: 'Dispositivo',
+    outcome: 'Estado de la sesión',
+    targetSec: 'Objetivo (s)',
+    durationSec: 'Duración total (s)',
+    deltaSec: 'Diferencia total (s)',
+    sectionNumber: 'Número de sección',
+    section: 'Sección',
+    speaker: 'Ponente',
+    sectionStatus: 'Estado de la sección',
+    plannedSec: 'Previsto (s)',
+    cutToSec: 'Recortada a (s)',
+    actualSec: 'Real (s)',
+    sectionDeltaSec: 'Diferencia (s)',
+  },
+};

@@ -1,11 +1,8 @@
 export const results = {
   runAgain: 'Repetir',
-  abandoned: 'Abandonada',
   stillSpeaking: '¿Sigues hablando?',
   legend: 'Previsto (gris) y real',
   actualOfPlanned: '{{actual}} de {{planned}}',
-  notReached: 'No alcanzada',
-  skipped: 'Omitida',
   openTalk: 'Abrir charla',
   saveAsTalk: 'Guardar como charla',
   discard: {
@@ -17,5 +14,35 @@ export const results = {
   missing: {
     title: 'Este resultado ya no existe',
     message: 'Se descartó o lo reemplazó una copia de seguridad.',
+  },
+  target: 'Objetivo {{duration}}',
+  planned: 'Previsto: {{planned}}',
+  cutTo: 'Recortada a {{duration}}',
+  percent: '{{percent}} %',
+  speakerShare: '{{actualPct}} % del tiempo, {{plannedPct}} % previsto',
+  partlyMeasured: 'No se midieron todas las secciones',
+  sources: {
+    phone: 'Teléfono',
+    watch: 'Reloj',
+  },
+  outcomes: {
+    complete: 'Completa',
+    endedEarly: 'Detenida antes del final',
+    partial: 'Ensayo parcial',
+    abandoned: 'Abandonada',
+  },
+  statuses: {
+    measured: 'Medida',
+    automatic: 'Avance automático',
+    interrupted: 'Interrumpida',
+    skipped: 'Omitida',
+    notReached: 'No alcanzada',
+  },
+  remarks: {
+    abandoned: 'Esta sesión nunca se terminó, así que no cuenta en las estadísticas.',
+    targetChanged: 'El objetivo pasó de {{from}} a {{to}} durante la sesión.',
+    automatic: 'Las secciones con avance automático no cuentan como tiempo medido.',
+    watch: 'Esta sesión se inició en el reloj.',
+    failedChecks: 'Falló en la comprobación: {{checks}}',
   },
 };

@@ -1,1 +1,52 @@
-export const report = {};
+export const report = {
+  export: 'Exporter',
+  formats: {
+    pdf: 'Rapport PDF',
+    csv: 'Tableau CSV',
+  },
+  progress: 'Préparation de l’export',
+  failed: {
+    title: 'Export impossible',
+    message: 'Vos résultats sont intacts. Vérifiez l’espace libre et réessayez.',
+  },
+  historyFileName: '{{title}} historique {{date}}',
+  runCategory: 'Rapport de minutage',
+  historyCategory: 'Historique de minutage',
+  modes: {
+    all: 'Séances en direct et répétitions',
+    live: 'Séances en direct',
+    practice: 'Répétitions',
+  },
+  until: 'Jusqu’au {{date}}',
+  duration: 'Durée',
+  target: 'Objectif',
+  difference: 'Écart',
+  planned: 'Prévu',
+  actual: 'Réel',
+  share: 'Part',
+  section: 'Section',
+  sections: 'Sections',
+  runs: 'Séances',
+  runLimit:
+    'Les {{limit}} séances les plus récentes sur {{total}}. L’export CSV les contient toutes.',
+  talkLimit:
+    'Les sections sont indiquées pour les {{limit}} dernières présentations modifiées, sur {{total}}.',
+  csv: {
+    startedAt: 'Début',
+    talk: 'Présentation',
+    mode: 'Type',
+    source: 'Appareil',
+    outcome: 'État de la séance',
+    targetSec: 'Objectif (s)',
+    durationSec: 'Durée totale (s)',
+    deltaSec: 'Écart total (s)',
+    sectionNumber: 'Numéro de section',
+    section: 'Section',
+    speaker: 'Intervenant',
+    sectionStatus: 'État de la section',
+    plannedSec: 'Prévu (s)',
+    cutToSec: 'Réduite à (s)',
+    actualSec: 'Réel (s)',
+    sectionDeltaSec: 'Écart (s)',
+  },
+};

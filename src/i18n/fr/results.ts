@@ -1,11 +1,8 @@
 export const results = {
   runAgain: 'Recommencer',
-  abandoned: 'Abandonnée',
   stillSpeaking: 'Vous parlez encore ?',
   legend: 'Prévu (gris) et réel',
   actualOfPlanned: '{{actual}} sur {{planned}}',
-  notReached: 'Non atteinte',
-  skipped: 'Sautée',
   openTalk: 'Ouvrir la présentation',
   saveAsTalk: 'Enregistrer comme présentation',
   discard: {
@@ -17,5 +14,35 @@ export const results = {
   missing: {
     title: 'Ce résultat n’existe plus',
     message: 'Il a été supprimé ou remplacé par une sauvegarde.',
+  },
+  target: 'Objectif {{duration}}',
+  planned: 'Prévu : {{planned}}',
+  cutTo: 'Réduite à {{duration}}',
+  percent: '{{percent}} %',
+  speakerShare: '{{actualPct}} % du temps, {{plannedPct}} % prévus',
+  partlyMeasured: 'Certaines sections n’ont pas été mesurées',
+  sources: {
+    phone: 'Téléphone',
+    watch: 'Montre',
+  },
+  outcomes: {
+    complete: 'Complète',
+    endedEarly: 'Arrêtée avant la fin',
+    partial: 'Répétition partielle',
+    abandoned: 'Abandonnée',
+  },
+  statuses: {
+    measured: 'Mesurée',
+    automatic: 'Passage automatique',
+    interrupted: 'Interrompue',
+    skipped: 'Sautée',
+    notReached: 'Non atteinte',
+  },
+  remarks: {
+    abandoned: 'Cette séance n’a jamais été terminée : elle ne compte pas dans les statistiques.',
+    targetChanged: 'L’objectif est passé de {{from}} à {{to}} pendant la séance.',
+    automatic: 'Les sections à passage automatique ne comptent pas comme temps de parole mesuré.',
+    watch: 'Cette séance a été lancée sur la montre.',
+    failedChecks: 'Échec à la vérification : {{checks}}',
   },
 };

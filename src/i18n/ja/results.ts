@@ -1,11 +1,8 @@
 export const results = {
   runAgain: 'もう一度',
-  abandoned: '中断',
   stillSpeaking: 'まだ発表中ですか？',
   legend: '予定（グレー）と実績',
   actualOfPlanned: '{{actual}} / {{planned}}',
-  notReached: '未到達',
-  skipped: 'スキップ',
   openTalk: 'トークを開く',
   saveAsTalk: 'トークとして保存',
   discard: {
@@ -17,5 +14,35 @@ export const results = {
   missing: {
     title: 'この結果はありません',
     message: '破棄されたか、バックアップで置き換えられました。',
+  },
+  target: '目標 {{duration}}',
+  planned: '予定 {{planned}}',
+  cutTo: '{{duration}}に短縮',
+  percent: '{{percent}}%',
+  speakerShare: '全体の{{actualPct}}%（予定は{{plannedPct}}%）',
+  partlyMeasured: '計測されていないセクションがあります',
+  sources: {
+    phone: 'スマートフォン',
+    watch: 'ウォッチ',
+  },
+  outcomes: {
+    complete: '完了',
+    endedEarly: '途中で終了',
+    partial: '部分リハーサル',
+    abandoned: '中断',
+  },
+  statuses: {
+    measured: '計測済み',
+    automatic: '自動で切り替え',
+    interrupted: '途中まで',
+    skipped: 'スキップ',
+    notReached: '未到達',
+  },
+  remarks: {
+    abandoned: 'この計測は終了されなかったため、統計には含まれません。',
+    targetChanged: '計測中に目標が{{from}}から{{to}}に変更されました。',
+    automatic: '自動で切り替わったセクションは、実測の時間として扱いません。',
+    watch: 'この計測はウォッチで開始されました。',
+    failedChecks: '開始前チェックで失敗：{{checks}}',
   },
 };

@@ -6,16 +6,12 @@ import { RowGroup } from '../../components/RowGroup';
 import { useStores } from '../../components/StoresContext';
 import { useDialogs } from '../../components/useDialogs';
 import { convertPlanToTalk } from '../../domain/run/convertPlanToTalk';
-import type { StoredRun } from '../../domain/run/RunAnchor';
+import type { Run } from '../../domain/run/Run';
 import { resetToHomeAndOpen } from '../../navigation/resetToHomeAndOpen';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCreateTalk } from '../../navigation/useCreateTalk';
 
-export const ResultActions = observer(function ResultActions({
-  storedRun: { run },
-}: {
-  storedRun: StoredRun;
-}): ReactElement {
+export const ResultActions = observer(function ResultActions({ run }: { run: Run }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const createTalk = useCreateTalk();

@@ -1,37 +1,32 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { DeltaBadge } from '../../components/DeltaBadge';
 import { Screen } from '../../components/Screen';
-import { SplitRow } from '../../components/SplitRow';
 import { useStores } from '../../components/StoresContext';
 import { getRunResult } from '../../domain/results/getRunResult';
 import { createRepeatSetup } from '../../domain/run/createRepeatSetup';
-import type { StoredRun } from '../../domain/run/RunAnchor';
-import { formatDuration } from '../../domain/time/formatDuration';
-import { joinDetails } from '../../i18n/joinDetails';
+import type { Run } from '../../domain/run/Run';
+import { describeRunRemarks } from '../../i18n/describeRunRemarks';
 import { useAppNavigation } from '../../navigation/routes';
 import { useLaunchRun } from '../../navigation/useLaunchRun';
+import { CoachCard } from './CoachCard';
+import { NextRunRows } from './NextRunRows';
 import { ResultActions } from './ResultActions';
+import { ResultHeading } from './ResultHeading';
 import { SectionResultsCard } from './SectionResultsCard';
+import { SpeakerTotalsCard } from './SpeakerTotalsCard';
 import { UndoEndBanner } from './UndoEndBanner';
 
-export const ResultView = observer(function ResultView({
-  storedRun,
-}: {
-  storedRun: StoredRun;
-}): ReactElement {
+export const ResultView = observer(function ResultView({ run }: { run: Run }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const launchRun = useLaunchRun();
-  const { localeStore, talkStore } = useStores();
-  const { run } = storedRun;
+  const talk = useStores().talkStore.findTalk(run.talkId);
   const result = getRunResult(run);
+  const remarks = describeRunRemarks(t, run, result);
   return (
     <Screen
       footer={
@@ -43,31 +38,19 @@ export const ResultView = observer(function ResultView({
           />
           <Button
             label={t('results.runAgain')}
-            onPress={() => void launchRun(createRepeatSetup(run, talkStore.findTalk(run.talkId)))}
+            onPress={() => void launchRun(createRepeatSetup(run, talk))}
           />
         </ButtonRow>
       }
     >
       <UndoEndBanner runId={run.id} />
-      <View>
-        <AppText colour="textSecondary">
-          {joinDetails([
-            run.plan.title,
-            t(`common.modes.${run.mode}`),
-            localeStore.formatDateTime(run.startedAt),
-          ])}
-        </AppText>
-        <SplitRow>
-          <AppText variant="display">{formatDuration(result.durationSec)}</AppText>
-          {result.state === 'abandoned' ? (
-            <Badge label={t('results.abandoned')} />
-          ) : (
-            <DeltaBadge deltaSec={result.deltaSec} />
-          )}
-        </SplitRow>
-      </View>
+      <ResultHeading run={run} result={result} />
+      {remarks.length > 0 && <Banner tone="accent" message={remarks.join('\n')} />}
       <SectionResultsCard sections={result.sections} />
-      <ResultActions storedRun={storedRun} />
+      <CoachCard run={run} />
+      {talk && <NextRunRows talk={talk} />}
+      <SpeakerTotalsCard sections={result.sections} />
+      <ResultActions run={run} />
     </Screen>
   );
 });

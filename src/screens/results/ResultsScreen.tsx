@@ -1,6 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
@@ -9,6 +9,8 @@ import { StateMessage } from '../../components/StateMessage';
 import { useStores } from '../../components/StoresContext';
 import { resetToHomeAndOpen } from '../../navigation/resetToHomeAndOpen';
 import type { ScreenProps } from '../../navigation/routes';
+import { useExportButton } from '../../navigation/useExportButton';
+import { DoneButton } from './DoneButton';
 import { ResultView } from './ResultView';
 
 export const ResultsScreen = observer(function ResultsScreen({
@@ -23,6 +25,12 @@ export const ResultsScreen = observer(function ResultsScreen({
     () => savedRunStore.createResultsQuery(() => savedRunStore.loadRun(runId)),
     [runId, savedRunStore],
   );
+  const run = runQuery.value?.run;
+
+  useExportButton(useMemo(() => (run ? { kind: 'run', run } : null), [run]));
+  useLayoutEffect(() => {
+    navigation.setOptions({ headerLeft: () => <DoneButton />, headerTitleAlign: 'center' });
+  }, [navigation]);
 
   // Undo, or a later mark from the watch, resumes the run.
   const isResumed = runStore.unfinishedSession?.run.id === runId;
@@ -30,10 +38,10 @@ export const ResultsScreen = observer(function ResultsScreen({
     if (isResumed) resetToHomeAndOpen(navigation, { name: 'Run' });
   }, [isResumed, navigation]);
 
-  if (runQuery.value) {
+  if (run) {
     return (
       <DoubleTapGuard contentKey={runId}>
-        <ResultView storedRun={runQuery.value} />
+        <ResultView run={run} />
       </DoubleTapGuard>
     );
   }

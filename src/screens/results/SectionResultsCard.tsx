@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { SplitRow } from '../../components/SplitRow';
+import { DeltaRow } from '../../components/DeltaRow';
+import { getLongestSectionSec } from '../../domain/results/getLongestSectionSec';
 import type { SectionResult } from '../../domain/results/getRunResult';
-import { formatDelta } from '../../domain/time/formatDelta';
+import { isSectionPresented } from '../../domain/results/isSectionPresented';
 import { formatDuration } from '../../domain/time/formatDuration';
+import { describeSectionRemarks } from '../../i18n/describeSectionRemarks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
 
@@ -16,32 +18,29 @@ function SectionResultRow({ result, maxSec }: SectionResultRowProps): ReactEleme
   const { t } = useTranslation();
   const styles = useStyles();
   const { section, status, actualSec, deltaSec } = result;
-  const planned = formatDuration(section.plannedSec);
+  const times = { actual: formatDuration(actualSec), planned: formatDuration(section.plannedSec) };
+  const remarks = describeSectionRemarks(t, result);
+  const getWidthStyle = (durationSec: number): ViewStyle => ({
+    width: `${(100 * durationSec) / maxSec}%`,
+  });
   return (
     <View accessible style={styles.row}>
-      <SplitRow>
-        <AppText>{section.name}</AppText>
-        {status === 'notReached' || status === 'skipped' ? (
-          <AppText variant="caption" colour="textSecondary">
-            {t(`results.${status}`)}
-          </AppText>
-        ) : (
-          <SplitRow>
-            <AppText variant="caption" colour="textSecondary">
-              {t('results.actualOfPlanned', { actual: formatDuration(actualSec), planned })}
-            </AppText>
-            <AppText variant="captionStrong" colour={deltaSec > 0 ? 'danger' : 'text'}>
-              {formatDelta(deltaSec)}
-            </AppText>
-          </SplitRow>
-        )}
-      </SplitRow>
-      <View style={[styles.bar, { width: `${(section.plannedSec / maxSec) * 100}%` }]} />
+      <DeltaRow
+        label={section.name}
+        detail={t(status === 'notReached' ? 'results.planned' : 'results.actualOfPlanned', times)}
+        deltaSec={isSectionPresented(result) ? deltaSec : null}
+      />
+      {remarks !== '' && (
+        <AppText variant="caption" colour="textSecondary">
+          {remarks}
+        </AppText>
+      )}
+      <View style={[styles.bar, getWidthStyle(section.plannedSec)]} />
       <View
         style={[
           styles.bar,
           deltaSec > 0 ? styles.overrunBar : styles.actualBar,
-          { width: `${(actualSec / maxSec) * 100}%` },
+          getWidthStyle(actualSec),
         ]}
       />
     </View>
@@ -50,7 +49,7 @@ function SectionResultRow({ result, maxSec }: SectionResultRowProps): ReactEleme
 
 export function SectionResultsCard({ sections }: { sections: SectionResult[] }): ReactElement {
   const { t } = useTranslation();
-  const maxSec = Math.max(...sections.flatMap((row) => [row.section.plannedSec, row.actualSec]));
+  const maxSec = getLongestSectionSec(sections);
   return (
     <Card>
       <AppText variant="caption" colour="textSecondary">
