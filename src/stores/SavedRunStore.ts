@@ -31,8 +31,10 @@ export class SavedRunStore {
   }
 
   async loadRun(runId: string): Promise<StoredRun | null> {
+    const writtenRun = this.unwrittenRuns.has(runId) ? null : await this.repository.loadRun(runId);
+    // The run may have been changed or discarded during the query.
     const unwrittenRun = this.unwrittenRuns.get(runId);
-    return unwrittenRun === undefined ? this.repository.loadRun(runId) : unwrittenRun;
+    return unwrittenRun === undefined ? writtenRun : unwrittenRun;
   }
 
   loadUnfinishedRuns(): Promise<StoredRun[]> {

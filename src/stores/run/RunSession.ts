@@ -14,6 +14,7 @@ import { RunFigures } from './RunFigures';
 
 /** Bounds how much running time an abandoned run loses. */
 const ANCHOR_SAVE_INTERVAL_MS = 30_000;
+const MAX_WALL_DRIFT_MS = 250;
 
 /** The started run that the phone displays. Every change is written at once. */
 export class RunSession {
@@ -87,6 +88,8 @@ export class RunSession {
   /** Returns the delay to the next whole second of `elapsedMs` or to the expiry of Undo. */
   getTickDelayMs(): number | null {
     const { state, elapsedMs } = this.progress;
+    // An `end` from the watch can arrive after its Undo has expired. One more tick closes the run.
+    if (state === 'ended' && !this.undoableEvent) return 1000;
     const nextSecondAtMs = state === 'running' ? this.atMs + 1000 - (elapsedMs % 1000) : Infinity;
     const undoExpiryAtMs = (this.undoableEvent?.atMs ?? Infinity) + UNDO_TIMEOUT_MS;
     const tickAtMs = Math.min(nextSecondAtMs, undoExpiryAtMs);
@@ -95,7 +98,12 @@ export class RunSession {
 
   updateTime(): void {
     this.atMs = this.readAtMs();
-    if (this.atMs - this.anchor.atMs >= ANCHOR_SAVE_INTERVAL_MS) this.updateRun({});
+    const anchorAgeMs = this.atMs - this.anchor.atMs;
+    // The anchor's wall time bridges a reboot, so it must follow a change of the wall clock.
+    const wallChangeMs = this.services.clock.getReading().wallMs - this.anchor.wallMs - anchorAgeMs;
+    if (anchorAgeMs >= ANCHOR_SAVE_INTERVAL_MS || Math.abs(wallChangeMs) > MAX_WALL_DRIFT_MS) {
+      this.updateRun({});
+    }
   }
 
   /** Applies `changes` and saves the run with a new anchor. */

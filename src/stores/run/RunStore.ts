@@ -58,16 +58,13 @@ export class RunStore {
     return this.session?.state === 'ended' ? null : this.session;
   }
 
-  /** Abandons inactive runs and reopens one other, preferring a run that the phone started. */
+  /** Reopens the newest unfinished run that was active recently, and abandons any other. */
   async load(): Promise<void> {
-    const resumableRuns: { run: Run; atMs: number }[] = [];
     for (const { run, anchor } of await this.savedRunStore.loadUnfinishedRuns()) {
       const atMs = anchor && getResumedAtMs(anchor, this.services.clock.getReading());
-      if (atMs === null) this.abandonRun(run, anchor);
-      else resumableRuns.push({ run, atMs });
+      if (atMs === null || this.currentRun) this.abandonRun(run, anchor);
+      else this.openSession(run, atMs);
     }
-    const resumedRun = resumableRuns.find(({ run }) => run.source === 'phone') ?? resumableRuns[0];
-    if (resumedRun) this.openSession(resumedRun.run, resumedRun.atMs);
   }
 
   /** Ends an unfinished run first. */
