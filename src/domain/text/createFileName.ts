@@ -1,13 +1,12 @@
+import { countUtf8Bytes } from './countUtf8Bytes';
+
 const MAX_FILE_NAME_BYTES = 255;
 const FALLBACK_BASE_NAME = 'Speaker Timer';
 
 // Reserved by a file system or in a file URI; control, direction-override and unpaired surrogates.
-const UNSAFE_CHARACTERS = /[<>:"/\\|?*#%[\]{}^`\p{Cc}\u202A-\u202E\u2066-\u2069\uD800-\uDFFF]/gu;
+const UNSAFE_CHARACTERS =
+  /[<>:"/\\|?*#%[\]{}^`\x00-\x1F\x7F-\x9F\u202A-\u202E\u2066-\u2069\uD800-\uDFFF]/gu;
 const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
-
-function countUtf8Bytes(text: string): number {
-  return new TextEncoder().encode(text).length;
-}
 
 function truncateToBytes(text: string, maxBytes: number): string {
   const codePoints = [...text].slice(0, maxBytes);

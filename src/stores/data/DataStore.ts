@@ -1,3 +1,176 @@
+import dayjs from 'dayjs';
+import { runInAction } from 'mobx';
+import { BackupRepository } from '../../database/BackupRepository';
+import type { Database } from '../../database/openDatabase';
+import type { Backup } from '../../domain/backup/Backup';
+import { BackupWriter } from '../../domain/backup/BackupWriter';
+import { FILE_FORMATS, type FileKind } from '../../domain/backup/fileFormats';
+import { InvalidFileError } from '../../domain/backup/InvalidFileError';
+import { parseBackup } from '../../domain/backup/parseBackup';
+import { scaleProgress, type ReportProgress } from '../../domain/backup/ReportProgress';
+import { formatTalkFile, parseTalkFile } from '../../domain/backup/talkFile';
+import type { TalkContent } from '../../domain/talk/createTalkContent';
+import type { Talk } from '../../domain/talk/Talk';
+import { createFileName } from '../../domain/text/createFileName';
+import type { ExportFile, PickedFile } from '../../services/FileService';
+import type { Services } from '../../services/Services';
+import type { CoreStores } from '../CoreStores';
+import { TaskRunner } from '../TaskRunner';
+import type { WatchStore } from '../watch/WatchStore';
+import { BlockedTaskError } from './BlockedTaskError';
+
+type DataTask = 'createBackup' | 'readBackup' | 'restoreBackup' | 'deleteAllData';
+
+/** `omittedRunCount` counts the oldest runs, which did not fit into the size limit. */
+type WrittenBackup = { file: ExportFile; omittedRunCount: number };
+
+/** Backup, restore, talk files and "Delete all data". */
 export class DataStore {
-  constructor(..._dependencies: unknown[]) {}
+  readonly taskRunner = new TaskRunner<DataTask>();
+
+  private readonly repository: BackupRepository;
+
+  constructor(
+    private readonly services: Pick<Services, 'clock' | 'files' | 'logError'>,
+    database: Database,
+    private readonly stores: CoreStores & { watchStore: WatchStore },
+  ) {
+    this.repository = new BackupRepository(database);
+  }
+
+  countRuns(): Promise<number> {
+    return this.repository.countRuns();
+  }
+
+  createBackup(): Promise<WrittenBackup> {
+    return this.taskRunner.runTask('createBackup', async (reportProgress) => {
+      // Stores the present time of an unfinished run, as of which the backup holds it.
+      this.stores.runStore.unfinishedSession?.updateRun({});
+      await this.flushWrites();
+      return this.writeBackupFile(reportProgress);
+    });
+  }
+
+  /** Resolves to `null` if the user cancels, and rejects with an `InvalidFileError` on refusal. */
+  async pickBackup(): Promise<Backup | null> {
+    this.checkNoUnfinishedRun();
+    const file = await this.pickFile('backup');
+    if (!file) return null;
+    return this.taskRunner.runTask('readBackup', async (reportProgress) =>
+      parseBackup(await this.readFile(file), reportProgress),
+    );
+  }
+
+  /** Replaces all talks and runs. A rejection means that nothing changed. */
+  restoreBackup(backup: Backup): Promise<void> {
+    const { runStore, watchStore } = this.stores;
+    return this.taskRunner.runTask('restoreBackup', async (reportProgress) => {
+      const commitRestore = await this.repository.prepareRestore(
+        backup,
+        scaleProgress(reportProgress, 0, 0.8),
+      );
+      await watchStore.suspendSyncDuring(async () => {
+        // A watch may have started a run since `pickBackup`.
+        this.checkNoUnfinishedRun();
+        // An ended session or a pending write would store old data over the restored data.
+        runStore.closeRun();
+        await this.flushWrites();
+        await commitRestore();
+        this.publishReplacedData(backup.talks);
+      });
+    });
+  }
+
+  /** Keeps the entitlement, and the record from which the watches learn of the deletion. */
+  deleteAllData(): Promise<void> {
+    const { counterStore, runStore, settingsStore, watchStore } = this.stores;
+    return this.taskRunner.runTask('deleteAllData', () =>
+      watchStore.suspendSyncDuring(async () => {
+        // This comes first because it frees storage, which the writes below need.
+        this.services.files.deleteCachedFiles();
+        if (runStore.session) runStore.discardRun(runStore.session.run.id);
+        runStore.closeRun();
+        await this.flushWrites();
+        await watchStore.recordWipe();
+        await this.repository.deleteAllRows();
+        this.publishReplacedData([]);
+        await Promise.all([settingsStore.load(), counterStore.load()]);
+        await this.repository.purgeDeletedContent();
+      }),
+    );
+  }
+
+  async shareTalk(talk: Talk): Promise<void> {
+    const file = this.createJsonFile(talk.title);
+    file.appendText(formatTalkFile(talk, this.getTimestamp()));
+    await file.openShareSheet();
+  }
+
+  /** Settles as `pickBackup` does. It adds no talk. */
+  async pickTalk(): Promise<TalkContent | null> {
+    const file = await this.pickFile('talk');
+    return file && parseTalkFile(await this.readFile(file));
+  }
+
+  private async writeBackupFile(reportProgress: ReportProgress): Promise<WrittenBackup> {
+    const exportedAt = this.getTimestamp();
+    const date = dayjs(exportedAt).format('YYYY-MM-DD');
+    const file = this.createJsonFile(
+      this.stores.localeStore.i18n.t('data.backup.fileName', { date }),
+    );
+    const { talks } = this.stores.talkStore;
+    const writer = new BackupWriter((text) => file.appendText(text), { exportedAt, talks });
+
+    const runCount = await this.repository.countRuns();
+    const reportRunProgress = scaleProgress(reportProgress, 0, 0.9);
+    let page = await this.repository.loadRunPage();
+    while (page.length > 0 && !writer.isFull) {
+      writer.appendRuns(page);
+      await reportRunProgress(writer.runCount / runCount);
+      page = await this.repository.loadRunPage(page.at(-1)?.run);
+    }
+    await writer.finishFile(scaleProgress(reportProgress, 0.9, 1));
+    return { file, omittedRunCount: writer.isFull ? runCount - writer.runCount : 0 };
+  }
+
+  private async pickFile(kind: FileKind): Promise<PickedFile | null> {
+    const file = await this.services.files.pickFile();
+    if (file && file.sizeBytes > FILE_FORMATS[kind].maxBytes) {
+      throw new InvalidFileError('tooLarge');
+    }
+    return file;
+  }
+
+  private async readFile(file: PickedFile): Promise<Uint8Array> {
+    try {
+      return await file.readBytes();
+    } catch (error) {
+      this.services.logError('Read picked file', error);
+      throw new InvalidFileError('unreadable');
+    }
+  }
+
+  private checkNoUnfinishedRun(): void {
+    if (this.stores.runStore.unfinishedSession) throw new BlockedTaskError('unfinishedRun');
+  }
+
+  private async flushWrites(): Promise<void> {
+    if (!(await this.stores.writeQueue.flushWrites())) throw new BlockedTaskError('failedWrites');
+  }
+
+  /** Runs no query: a failed one would leave the old talks on screen, where an edit stores them. */
+  private publishReplacedData(talks: Talk[]): void {
+    runInAction(() => {
+      this.stores.talkStore.talks = talks;
+      this.stores.savedRunStore.invalidateResults();
+    });
+  }
+
+  private createJsonFile(title: string): ExportFile {
+    return this.services.files.createExportFile(createFileName(title, 'json'), 'application/json');
+  }
+
+  private getTimestamp(): string {
+    return new Date(this.services.clock.getReading().wallMs).toISOString();
+  }
 }

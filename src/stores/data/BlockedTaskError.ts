@@ -1,0 +1,6 @@
+/** The app's state forbids a backup, restore or deletion for now. No data has changed. */
+export class BlockedTaskError extends Error {
+  constructor(readonly reason: 'unfinishedRun' | 'failedWrites') {
+    super(`Data task blocked: ${reason}`);
+  }
+}

@@ -1,0 +1,252 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FILE_FORMATS } from '../../src/domain/backup/fileFormats';
+import { formatTalkFile } from '../../src/domain/backup/talkFile';
+import { buildBackupText } from '../support/buildBackupText';
+import { buildRun, buildSection, buildTalk } from '../support/builders';
+import { loadUserData } from '../support/loadUserData';
+import { killApp, launchApp, renderApp } from '../support/renderApp';
+import { startLightningTalk } from '../support/runActions';
+import { navigateBack, pressButton, pressDialogButton } from '../support/userActions';
+
+const PITCH = buildTalk({
+  id: 'pitch',
+  title: 'Pitch: 質疑',
+  protectedEndingSectionId: 'demo',
+  speakers: [{ id: 'host', name: 'Host', colour: '#3B4FD8' }],
+  sections: [
+    buildSection({ id: 'demo', speakerId: 'host', slideFrom: 2, slideTo: 4, cue: 'Smile' }),
+  ],
+});
+const KEYNOTE = buildTalk({ id: 'keynote', title: 'Keynote' });
+const USER_DATA = {
+  talks: [PITCH, KEYNOTE],
+  runs: [
+    buildRun({ id: 'first', talk: PITCH, mode: 'practice' }),
+    buildRun({ id: 'second', talk: KEYNOTE, actualSecs: [342] }),
+  ],
+};
+const EXPORTED_AT = '2027-01-05T18:30:00.000Z';
+
+async function openSettings(seed = USER_DATA) {
+  const services = await renderApp(seed);
+  await pressButton('Settings');
+  return services;
+}
+
+async function pickBackup(services, content) {
+  services.files.setFileToPick('backup.json', content);
+  await pressButton(/^Restore a backup/);
+}
+
+async function deleteAllData(services) {
+  await pressButton('Delete all data');
+  await pressDialogButton(services, 'Delete all');
+  await pressDialogButton(services, 'OK');
+}
+
+async function importTalk(services, content) {
+  services.files.setFileToPick('talk.json', content);
+  await pressButton('Import a shared talk');
+}
+
+describe('backup and restore', () => {
+  test('restores identical data after Delete all data', async () => {
+    const services = await openSettings();
+    const expectedData = await loadUserData(services);
+    await pressButton(/^Save a backup/);
+    await deleteAllData(services);
+    expect(await loadUserData(services)).toEqual({ talks: [], runs: [] });
+
+    await pickBackup(services, services.files.sharedFiles[0].text);
+    await pressDialogButton(services, 'Replace');
+    await pressDialogButton(services, 'OK');
+    await navigateBack();
+
+    expect(await loadUserData(services)).toEqual(expectedData);
+    expect(screen.getByText('Keynote')).toBeOnTheScreen();
+    expect(screen.getByText('0:42 over')).toBeOnTheScreen();
+  });
+
+  test('shares one dated file on a double tap', async () => {
+    const services = await openSettings();
+
+    fireEvent.press(screen.getByRole('button', { name: /^Save a backup/ }));
+    await pressButton(/^Save a backup/);
+
+    expect(services.files.sharedFiles).toMatchObject([
+      { fileName: 'Speaker Timer backup 2027-01-08.json', mimeType: 'application/json' },
+    ]);
+  });
+
+  test('asks before it shares a backup that omits results', async () => {
+    const maxBytes = Buffer.byteLength(await buildBackupText(USER_DATA)) - 100;
+    const replacedLimit = jest.replaceProperty(FILE_FORMATS.backup, 'maxBytes', maxBytes);
+    const services = await openSettings();
+
+    await pressButton(/^Save a backup/);
+    replacedLimit.restore();
+
+    expect(services.dialogs.openDialog.message).toContain('leaves out your oldest result');
+    expect(services.files.sharedFiles).toEqual([]);
+  });
+
+  test('says what will be replaced and by what', async () => {
+    const services = await openSettings({ talks: [KEYNOTE] });
+
+    await pickBackup(services, await buildBackupText(USER_DATA));
+
+    expect(services.dialogs.openDialog.message).toContain(
+      'On this device now: 1 talk and 0 results.\nIn the backup of Jan 5, 2027, 18:30: 2 talks and 2 results.',
+    );
+  });
+
+  test('changes nothing on Cancel', async () => {
+    const services = await openSettings();
+    const expectedData = await loadUserData(services);
+    await pickBackup(services, await buildBackupText());
+
+    await pressDialogButton(services, 'Cancel');
+
+    expect(await loadUserData(services)).toEqual(expectedData);
+  });
+
+  test('shows progress and disables deletion while it reads a file', async () => {
+    const services = await openSettings();
+    services.files.fileToPick = { sizeBytes: 1000, readBytes: () => new Promise(() => {}) };
+
+    await pressButton(/^Restore a backup/);
+
+    expect(screen.getByRole('progressbar', { name: 'Checking the file' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Delete all data' })).toBeDisabled();
+  });
+
+  test.each([
+    ['isn’t a UTF-8 text file', new Uint8Array([0x89, 0x50, 0x4e, 0x47])],
+    ['its end is missing', '{"schemaVersion":1,"talks":[{'],
+    ['isn’t a backup or a talk', '# Outline'],
+    ['Add it with “Import a shared talk”', formatTalkFile(PITCH, EXPORTED_AT)],
+    ['newer version', `{"schemaVersion":2,"exportedAt":"${EXPORTED_AT}","talks":[]}`],
+    [
+      'missing or not allowed (sections)',
+      `{"schemaVersion":1,"exportedAt":"${EXPORTED_AT}","talks":[]}`,
+    ],
+  ])('refuses a file with the cause "%s"', async (expectedCause, content) => {
+    const services = await openSettings();
+
+    await pickBackup(services, content);
+
+    expect(services.dialogs.openDialog).toMatchObject({
+      title: 'Couldn’t restore. Your data is unchanged.',
+      message: expect.stringContaining(expectedCause),
+    });
+  });
+
+  test('refuses a file over 100 MB without reading it', async () => {
+    const services = await openSettings();
+    services.files.fileToPick = { sizeBytes: 104_857_601, readBytes: jest.fn() };
+
+    await pressButton(/^Restore a backup/);
+
+    expect(services.dialogs.openDialog.message).toContain('over 100 MB');
+    expect(services.files.fileToPick.readBytes).not.toHaveBeenCalled();
+  });
+
+  test('asks to end an unfinished run before a restore', async () => {
+    const services = await renderApp();
+    await startLightningTalk();
+    await navigateBack();
+    await pressButton('Settings');
+
+    await pickBackup(services, await buildBackupText(USER_DATA));
+
+    expect(services.dialogs.openDialog.message).toBe(
+      'A timer is still running or paused. End it first.',
+    );
+  });
+});
+
+describe('Delete all data', () => {
+  test('keeps Pro and says so', async () => {
+    const services = await openSettings({ tier: 'pro', ...USER_DATA });
+    await pressButton('Delete all data');
+    expect(services.dialogs.openDialog.message).toContain('A Pro purchase is kept');
+
+    await pressDialogButton(services, 'Delete all');
+    await killApp();
+    await launchApp(services);
+
+    expect(screen.getByText('0 of 50 talks')).toBeOnTheScreen();
+  });
+
+  test('reports a failure', async () => {
+    const services = await openSettings();
+    services.sqlDriver.shouldFail = ({ sql }) => sql.startsWith('delete');
+
+    await pressButton('Delete all data');
+    await pressDialogButton(services, 'Delete all');
+
+    expect(services.dialogs.openDialog.title).toBe('Couldn’t delete everything');
+  });
+});
+
+describe('a shared talk', () => {
+  async function sharePitch() {
+    const services = await renderApp({ tier: 'pro', talks: [PITCH] });
+    await pressButton('More actions for Pitch: 質疑');
+    await pressDialogButton(services, 'Share');
+    await killApp();
+    return services.files.sharedFiles[0];
+  }
+
+  test('is named after its title', async () => {
+    expect((await sharePitch()).fileName).toBe('Pitch 質疑.json');
+  });
+
+  test('is imported without Pro under new ids, with its speakers, slides and cues', async () => {
+    const { text } = await sharePitch();
+    const services = await renderApp({ talks: [KEYNOTE] });
+
+    await importTalk(services, text);
+
+    const [importedTalk, otherTalk] = (await loadUserData(services)).talks;
+    const sectionId = '00000000-0000-4000-8000-000000000001';
+    const speakerId = '00000000-0000-4000-8000-000000000002';
+    expect(importedTalk).toMatchObject({
+      id: '00000000-0000-4000-8000-000000000003',
+      title: 'Pitch: 質疑',
+      protectedEndingSectionId: sectionId,
+      speakers: [{ id: speakerId, name: 'Host' }],
+      sections: [{ id: sectionId, speakerId, slideFrom: 2, slideTo: 4, cue: 'Smile' }],
+    });
+    expect(otherTalk).toEqual(KEYNOTE);
+  });
+
+  test('is not imported beyond the talk quota', async () => {
+    const services = await renderApp(USER_DATA);
+
+    await importTalk(services, formatTalkFile(PITCH, EXPORTED_AT));
+
+    expect(screen.getByRole('button', { name: /^Buy Pro/ })).toBeOnTheScreen();
+    expect((await loadUserData(services)).talks).toHaveLength(2);
+  });
+
+  test('is not imported with more sections than the tier allows', async () => {
+    const sections = ['a', 'b', 'c', 'd', 'e', 'f'].map((id) => buildSection({ id }));
+    const services = await renderApp();
+
+    await importTalk(services, formatTalkFile(buildTalk({ sections }), EXPORTED_AT));
+
+    expect(services.dialogs.openDialog.message).toBe(
+      '“Test talk” has 6 sections. Without Pro, a talk can have 5. Nothing was imported.',
+    );
+    expect((await loadUserData(services)).talks).toEqual([]);
+  });
+
+  test('is told apart from a backup', async () => {
+    const services = await renderApp();
+
+    await importTalk(services, await buildBackupText(USER_DATA));
+
+    expect(services.dialogs.openDialog.message).toContain('a whole backup, not a shared talk');
+  });
+});
