@@ -1,0 +1,36 @@
+import { foldFullWidth } from '../text/foldFullWidth';
+import { isWholeTime } from './findBracketedTime';
+import { stripInlineMarkup } from './stripInlineMarkup';
+
+const NUMBER_MARKER = String.raw`(?:[(（]?[\d０-９]{1,3}(?:[)）、]|[.．](?![\d０-９]))|[①-⑳])`;
+const BULLET_MARKER = String.raw`(?:[-*+–]\s|[•◦▪●・])`;
+
+export const NUMBERED_LINE = new RegExp(String.raw`^\s*${NUMBER_MARKER}`);
+export const LIST_LINE = new RegExp(String.raw`^\s*(?:${NUMBER_MARKER}|${BULLET_MARKER})`);
+export const TABLE_LINE = /^\s*\|/;
+
+const LINE_MARKERS = new RegExp(
+  String.raw`^[\s>]*(?:<!--|${NUMBER_MARKER}|${BULLET_MARKER})?\s*(?:\[[ xX]\] )?`,
+);
+const NUMBER_OR_EMPTY_CELL = /^[\d .#·–—-]*$/;
+
+/** Returns the plain text of a source line, without its quote, list or comment marker. */
+export function getLineText(markdown: string): string {
+  const content = markdown.replace(LINE_MARKERS, '');
+  const isRow = content.startsWith('|') || content.includes('\t');
+  return (isRow ? formatTimedRow(content) : null) ?? stripInlineMarkup(content);
+}
+
+/** Reduces a table or spreadsheet row to its time cells and its first text cell. */
+function formatTimedRow(row: string): string | null {
+  const cells = row
+    .split(/[|\t]/)
+    .filter((cell) => cell !== '')
+    .map(stripInlineMarkup)
+    .filter((cell) => !NUMBER_OR_EMPTY_CELL.test(cell));
+  const isTimeCell = cells.map((cell) => isWholeTime(foldFullWidth(cell)));
+  const name = cells[isTimeCell.indexOf(false)];
+  if (name === undefined || !isTimeCell.includes(true)) return null;
+  const timeText = `[${cells.filter((_, index) => isTimeCell[index]).join('] [')}]`;
+  return isTimeCell[0] ? `${timeText} ${name}` : `${name.replace(/:$/, '')}: ${timeText}`;
+}
