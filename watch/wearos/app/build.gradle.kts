@@ -72,6 +72,7 @@ dependencies {
     implementation(libs.androidx.fragment)
     implementation(libs.androidx.lifecycle.compose)
     implementation(libs.androidx.lifecycle.service)
+    implementation(libs.androidx.splashscreen)
     implementation(libs.androidx.wear)
     implementation(libs.androidx.wear.compose.foundation)
     implementation(libs.androidx.wear.compose.material3)
