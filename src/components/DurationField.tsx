@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { validateDuration } from '../domain/talk/validateDuration';
@@ -8,6 +8,9 @@ import { TextField, type TextFieldProps } from './TextField';
 
 // No numeric keyboardType on Android has a colon; `visible-password` adds a digit row to the letters.
 const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'numbers-and-punctuation';
+
+/** Matches the texts on the way to a clock value: an empty field, `4:` and `4:3`. */
+const INCOMPLETE_DURATION = /^$|^\d[\d:]*:\d?$/;
 
 type DurationFieldProps = TextFieldProps & {
   value: string;
@@ -22,12 +25,23 @@ export function DurationField({
   value,
   onChangeText,
   onBlur,
+  error,
   ...fieldProps
 }: DurationFieldProps): ReactElement {
   const { t } = useTranslation();
+  const [isTyping, setIsTyping] = useState(false);
   const result = validateDuration(value);
+  const defaultError = result.ok ? null : describeFieldError(t, result.error);
+  const currentError = error === undefined ? defaultError : error;
+  const isIncomplete = isTyping && INCOMPLETE_DURATION.test(value);
+
+  function handleChangeText(text: string): void {
+    setIsTyping(true);
+    onChangeText(text);
+  }
 
   function handleBlur(): void {
+    setIsTyping(false);
     const normalizedText = result.ok ? formatDuration(result.value) : value;
     if (normalizedText !== value) onChangeText(normalizedText);
     onBlur?.();
@@ -40,9 +54,9 @@ export function DurationField({
       autoCorrect={false}
       keyboardType={KEYBOARD_TYPE}
       selectTextOnFocus
-      error={result.ok ? null : describeFieldError(t, result.error)}
+      error={isIncomplete ? null : currentError}
       value={value}
-      onChangeText={onChangeText}
+      onChangeText={handleChangeText}
       onBlur={handleBlur}
       {...fieldProps}
     />

@@ -1,3 +1,12 @@
-export function SmartFitScreen(): null {
-  return null;
-}
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useEditedTalk } from '../../components/useEditedTalk';
+import type { ScreenProps } from '../../navigation/routes';
+import { SmartFitForm } from './SmartFitForm';
+
+export const SmartFitScreen = observer(function SmartFitScreen({
+  route,
+}: ScreenProps<'SmartFit'>): ReactElement | null {
+  const editedTalk = useEditedTalk(route.params.talkId);
+  return editedTalk && <SmartFitForm editedTalk={editedTalk} />;
+});

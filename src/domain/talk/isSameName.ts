@@ -1,0 +1,3 @@
+export function isSameName(firstName: string, secondName: string): boolean {
+  return firstName.toLowerCase() === secondName.toLowerCase();
+}

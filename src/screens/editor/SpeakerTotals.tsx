@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ColourDot } from '../../components/ColourDot';
+import { getSpeakerTotal } from '../../domain/talk/getSpeakerTotal';
+import type { Talk } from '../../domain/talk/Talk';
+import { formatDuration } from '../../domain/time/formatDuration';
+import { joinDetails } from '../../i18n/joinDetails';
+import { SPACING } from '../../theme/metrics';
+
+/** Each speaker's planned time, and that of the sections without a speaker. */
+export function SpeakerTotals({ talk: { sections, speakers } }: { talk: Talk }): ReactElement {
+  const { t } = useTranslation();
+  const unassignedRow = { id: null, name: t('editor.speakers.unassigned'), colour: 'transparent' };
+  const hasUnassignedSections = sections.some(({ speakerId }) => speakerId === null);
+  const rows = hasUnassignedSections ? [...speakers, unassignedRow] : speakers;
+  return (
+    <View style={styles.list}>
+      {rows.map(({ id, name, colour }) => {
+        const total = formatDuration(getSpeakerTotal(sections, id).plannedSec);
+        return (
+          <View
+            key={String(id)}
+            accessible
+            aria-label={joinDetails([name, total])}
+            style={styles.row}
+          >
+            <ColourDot colour={colour} />
+            <AppText style={styles.name}>{name}</AppText>
+            <AppText variant="bodyStrong">{total}</AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.md, paddingVertical: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  name: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import { action, compareShallow, computed, makeObservable } from 'mobx';
+import { canAddSection } from '../../domain/entitlement/tierRules';
+import { getUnusedName, type NameFormatter } from '../../domain/talk/getUnusedName';
+import { appendSection } from '../../domain/talk/sectionEdits';
+import type { Section } from '../../domain/talk/Talk';
+import { formatTalkForm, validateTalkForm, type TalkFormValues } from '../../domain/talk/talkForm';
+import type { EntitlementStore } from '../EntitlementStore';
+import type { EditedTalk } from './EditedTalk';
+import { FormDraft } from './FormDraft';
+import { SectionEditor } from './SectionEditor';
+
+/** The state of the talk editor: the typed text of its fields, and its section cards. */
+export class TalkEditorStore {
+  readonly draft: FormDraft<TalkFormValues>;
+
+  private readonly sectionEditorsById = new Map<string, SectionEditor>();
+
+  constructor(
+    readonly editedTalk: EditedTalk,
+    private readonly entitlementStore: EntitlementStore,
+    private readonly createId: () => string,
+  ) {
+    this.draft = new FormDraft({
+      getValues: () => ({ title: editedTalk.talk.title, targetSec: editedTalk.talk.targetSec }),
+      saveValues: (values) => editedTalk.updateTalk(values),
+      formatValues: formatTalkForm,
+      validateTexts: validateTalkForm,
+    });
+    makeObservable(this, {
+      sectionEditors: computed({ equals: compareShallow }),
+      hasErrors: computed,
+      canAddSection: computed,
+      toggleSection: action,
+      addSection: action,
+      discardTexts: action,
+    });
+  }
+
+  get sectionEditors(): SectionEditor[] {
+    return this.editedTalk.talk.sections.map((section) => this.getSectionEditor(section));
+  }
+
+  get hasErrors(): boolean {
+    return this.draft.hasErrors || this.sectionEditors.some(({ draft }) => draft.hasErrors);
+  }
+
+  get canAddSection(): boolean {
+    const { isEditable, talk } = this.editedTalk;
+    return isEditable && canAddSection(this.entitlementStore.tier, talk.sections.length);
+  }
+
+  /** At most one section is expanded. */
+  toggleSection(sectionId: string): void {
+    for (const editor of this.sectionEditors) {
+      editor.setExpanded(editor.id === sectionId && !editor.isExpanded);
+    }
+  }
+
+  addSection(formatName: NameFormatter): void {
+    if (!this.canAddSection) return;
+    const { talk } = this.editedTalk;
+    const sectionId = this.createId();
+    const name = getUnusedName(talk.sections, formatName);
+    this.editedTalk.updateTalk(appendSection(talk, sectionId, name));
+    this.toggleSection(sectionId);
+  }
+
+  discardTexts(): void {
+    this.draft.discardTexts();
+    for (const { draft } of this.sectionEditors) draft.discardTexts();
+  }
+
+  private getSectionEditor(section: Section): SectionEditor {
+    const editor =
+      this.sectionEditorsById.get(section.id) ?? new SectionEditor(this.editedTalk, section);
+    this.sectionEditorsById.set(section.id, editor);
+    return editor;
+  }
+}
