@@ -12,7 +12,7 @@ import type { Services } from '../services/Services';
 import { EntitlementStorage, EntitlementStorageError } from './EntitlementStorage';
 
 export type PurchaseOutcome =
-  PurchaseState | 'noStoredToken' | 'unknownToken' | 'storeUnavailable' | 'storageFailed';
+  PurchaseState | 'noToken' | 'unknownToken' | 'storeUnavailable' | 'storageFailed';
 
 type Operation = 'buy' | 'restore';
 
@@ -67,7 +67,6 @@ export class EntitlementStore {
     } catch (error) {
       this.services.logError('Read entitlement', error);
     }
-    if (this.pendingToken === null) return;
     this.verifyToken(this.pendingToken).catch((error: unknown) => {
       this.services.logError('Verify pending purchase', error);
     });
@@ -104,8 +103,7 @@ export class EntitlementStore {
   restoreFromStoredToken(): Promise<PurchaseOutcome> {
     return this.runOperation('restore', async () => {
       await this.readStorageOnce();
-      const storedToken = this.restoreCode ?? this.pendingToken;
-      return storedToken === null ? 'noStoredToken' : this.verifyToken(storedToken);
+      return this.verifyToken(this.restoreCode ?? this.pendingToken);
     });
   }
 
@@ -150,7 +148,8 @@ export class EntitlementStore {
     return this.activeOutcome;
   }
 
-  private async verifyToken(purchaseToken: string): Promise<PurchaseOutcome> {
+  private async verifyToken(purchaseToken: string | null): Promise<PurchaseOutcome> {
+    if (!purchaseToken) return 'noToken';
     const purchase = await this.services.purchases.restore(purchaseToken);
     if (purchase === null) return 'unknownToken';
     await this.applyPurchase(purchase);
@@ -171,10 +170,10 @@ export class EntitlementStore {
     }
   }
 
-  private saveEntitlement({ productId, purchaseToken, state }: Purchase): Promise<void> {
+  private async saveEntitlement({ productId, purchaseToken, state }: Purchase): Promise<void> {
     const verifiedAt = new Date(this.services.clock.getReading().wallMs).toISOString();
     const entitlement = { pro: state === 'purchased', productId, purchaseToken, verifiedAt };
+    await this.storage.writeEntitlement(entitlement);
     runInAction(() => (this.entitlement = entitlement));
-    return this.storage.writeEntitlement(entitlement);
   }
 }
