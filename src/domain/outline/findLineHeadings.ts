@@ -1,7 +1,6 @@
 import { extractTime } from './extractTime';
 import { getLineText, LIST_LINE, NUMBERED_LINE, TABLE_LINE } from './getLineText';
 import { type Heading, MAX_MARKDOWN_LEVEL } from './Heading';
-import { mayContainTime } from './mayContainTime';
 import type { OutlineLine } from './readOutlineLines';
 import { TIME } from './timePatterns';
 
@@ -20,7 +19,7 @@ const TRAILING_TIME = new RegExp(
   'i',
 );
 
-type IndexedLine = { lineIndex: number; markdown: string };
+type IndexedLine = { lineIndex: number; markdown: string; hasPossibleTime: boolean };
 
 /** Returns the unindented lines that count as headings in an outline without timed headings. */
 export function findLineHeadings(lines: readonly OutlineLine[], headingCount: number): Heading[] {
@@ -46,11 +45,13 @@ function getCandidateLines(lines: readonly OutlineLine[]): IndexedLine[] {
   // All text under a title can be indented, and one stray space is not an indent.
   const maxIndentWidth = indentWidths.reduce((min, width) => Math.min(min, width), Infinity) + 1;
   const candidateLines: IndexedLine[] = [];
-  lines.forEach(({ kind, markdown, label }, lineIndex) => {
-    if (kind === 'heading') candidateLines.push({ lineIndex, markdown: '' });
+  lines.forEach(({ kind, markdown, hasPossibleTime, label }, lineIndex) => {
+    if (kind === 'heading') {
+      candidateLines.push({ lineIndex, markdown: '', hasPossibleTime: false });
+    }
     if (kind !== 'text' || label?.isAtLineStart) return;
-    if ((indentWidths[lineIndex] ?? 0) <= maxIndentWidth)
-      candidateLines.push({ lineIndex, markdown });
+    if ((indentWidths[lineIndex] ?? 0) > maxIndentWidth) return;
+    candidateLines.push({ lineIndex, markdown, hasPossibleTime });
   });
   return candidateLines;
 }
@@ -62,7 +63,7 @@ function getIndentWidth(line: string): number {
 
 function findTimedLines(lines: readonly IndexedLine[]): Heading[] {
   return lines
-    .filter(({ markdown }) => mayContainTime(markdown))
+    .filter((line) => line.hasPossibleTime)
     .map((line) => createHeading(line, getLineLevel(line.markdown)))
     .filter(startsTimedSection);
 }
@@ -73,10 +74,7 @@ function bracketTrailingTimes(lines: readonly IndexedLine[]): IndexedLine[] {
     .filter(
       ({ markdown }) => markdown.length <= MAX_NOTE_LINE_LENGTH && TRAILING_TIME.test(markdown),
     )
-    .map(({ lineIndex, markdown }) => ({
-      lineIndex,
-      markdown: markdown.replace(TRAILING_TIME, ' ($1)'),
-    }));
+    .map((line) => ({ ...line, markdown: line.markdown.replace(TRAILING_TIME, ' ($1)') }));
 }
 
 /** A position alone on a line starts a section; a length alone is a stage direction. */

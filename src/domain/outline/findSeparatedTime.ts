@@ -16,18 +16,18 @@ const SYMBOL_OR_EMOJI = String.raw`[|·•・、;=@…\u2190-\u2BFF\uD83C-\uD83E
 const PUNCTUATION_OUTSIDE_NUMBER = String.raw`[:,/–—―~〜](?:(?!\d)|(?<!\d.))`;
 const SPACED_HYPHEN = '--?(?:(?= )|(?<= -))';
 const DOT_LEADER = String.raw`\.(?<!\.\.)\.{1,80}(?!\.)`;
-const SEPARATOR = `(?: ?(?:${SYMBOL_OR_EMOJI}|${PUNCTUATION_OUTSIDE_NUMBER}|${SPACED_HYPHEN}|${DOT_LEADER})){1,4} ?`;
+const SEPARATOR = `(?: ?(?![a-z\\d ])(?:${SYMBOL_OR_EMOJI}|${PUNCTUATION_OUTSIDE_NUMBER}|${SPACED_HYPHEN}|${DOT_LEADER})){1,4} ?`;
 
 /** Japanese has no spaces between words, so a space separates. */
 const SPACE_AFTER_JAPANESE = String.raw` (?<=[\u3040-\u9FFF] )`;
 
 /** Like `UNSEPARATED_CLOCK`, it captures the time and then the separator after it. */
 const SEPARATED_TIME = new RegExp(
-  `(?:^|(?![a-z])(?:${SEPARATOR}|${SPACE_AFTER_JAPANESE}))${TIME_PREFIX}(${TIME})${TIME_SUFFIX}(${SEPARATOR}|\\.?$| (?=[([]))`,
+  `(?:^|(?![a-z\\d])(?:${SEPARATOR}|${SPACE_AFTER_JAPANESE}))${TIME_PREFIX}(${TIME})${TIME_SUFFIX}(${SEPARATOR}|\\.?$| (?=[([]))`,
   'i',
 );
 
-const ANY_CLOCK = new RegExp(CLOCK, 'i');
+const ANY_CLOCK = new RegExp(`(?=\\d)${CLOCK}`, 'i');
 
 /** A clock value at the start, or a span anywhere, is a time without a separator. */
 const UNSEPARATED_CLOCK = new RegExp(

@@ -10,10 +10,9 @@ const MIN_SECTION_COUNT_AFTER_OVERVIEW = 3;
 export function findTargetSec(
   lines: readonly OutlineLine[],
   titleBlock: HeadingBlock | null,
-  sectionBlocks: readonly HeadingBlock[],
+  firstSection: HeadingBlock,
 ): number | null {
-  const firstSection = sectionBlocks.find((block) => block.time) ?? sectionBlocks[0];
-  const preambleEndIndex = firstSection?.heading.lineIndex ?? 0;
+  const preambleEndIndex = firstSection.heading.lineIndex;
   const time =
     titleBlock?.heading.time ??
     findPreambleTime(lines.slice(0, preambleEndIndex), titleBlock) ??

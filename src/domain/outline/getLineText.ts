@@ -12,7 +12,7 @@ export const TABLE_LINE = /^\s*\|/;
 const LINE_MARKERS = new RegExp(
   String.raw`^[\s>]*(?:<!--|${NUMBER_MARKER}|${BULLET_MARKER})?\s*(?:\[[ xX]\] )?`,
 );
-const NUMBER_OR_EMPTY_CELL = /^[\d .#·–—-]*$/;
+const NUMBER_OR_DASH_CELL = /^[\d .#·–—-]*$/;
 
 /** Returns the plain text of a source line, without its quote, list or comment marker. */
 export function getLineText(markdown: string): string {
@@ -23,11 +23,10 @@ export function getLineText(markdown: string): string {
 
 /** Reduces a table or spreadsheet row to its time cells and its first text cell. */
 function formatTimedRow(row: string): string | null {
-  const cells = row
-    .split(/[|\t]/)
-    .filter((cell) => cell !== '')
-    .map(stripInlineMarkup)
-    .filter((cell) => !NUMBER_OR_EMPTY_CELL.test(cell));
+  const cells = stripInlineMarkup(row.replaceAll('\t', '|'))
+    .split('|')
+    .map((cell) => cell.trim())
+    .filter((cell) => cell !== '' && !NUMBER_OR_DASH_CELL.test(cell));
   const isTimeCell = cells.map((cell) => isWholeTime(foldFullWidth(cell)));
   const name = cells[isTimeCell.indexOf(false)];
   if (name === undefined || !isTimeCell.includes(true)) return null;

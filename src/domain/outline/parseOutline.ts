@@ -1,3 +1,4 @@
+import { getElement } from '../getElement';
 import { MAX_CUE_LENGTH, MAX_SECTION_NAME_LENGTH, MAX_TITLE_LENGTH } from '../talk/Talk';
 import { truncateText } from '../text/truncateText';
 import {
@@ -14,6 +15,7 @@ import { MAX_OUTLINE_BYTES, type Outline, type OutlineHeading } from './Outline'
 import { readHeadingBlocks } from './readHeadingBlocks';
 import { readOutlineLines } from './readOutlineLines';
 import { resolveDurations } from './resolveDurations';
+import { selectSectionLevel } from './selectSectionLevel';
 
 export type OutlineParseResult =
   ({ ok: true } & Outline) | { ok: false; reason: 'noHeadings' | 'tooLarge' };
@@ -28,10 +30,11 @@ export function parseOutline(text: string): OutlineParseResult {
   const sectionLevel = selectSectionLevel(blocks);
   const sectionBlocks = blocks.filter((block) => block.heading.level === sectionLevel);
   const overviewBlock = findOverviewBlock(sectionBlocks);
+  const firstTimedSection = sectionBlocks.find((block) => block.time && block !== overviewBlock);
   const targetSec = findTargetSec(
     lines,
     titleBlock,
-    sectionBlocks.filter((block) => block !== overviewBlock),
+    firstTimedSection ?? getElement(sectionBlocks, 0),
   );
   const durationsSec = resolveDurations(blocks, targetSec);
 
@@ -59,28 +62,6 @@ function exceedsSizeLimit(text: string): boolean {
   return (
     text.length > MAX_OUTLINE_BYTES || new TextEncoder().encode(text).length > MAX_OUTLINE_BYTES
   );
-}
-
-function selectSectionLevel(blocks: readonly HeadingBlock[]): number | undefined {
-  const timedBlocks = blocks.filter((block) => block.time);
-  return (
-    findShallowestLevel(timedBlocks, 3) ??
-    findShallowestLevel(timedBlocks, 2) ??
-    findShallowestLevel(blocks, 2) ??
-    findShallowestLevel(blocks, 1)
-  );
-}
-
-function findShallowestLevel(
-  blocks: readonly HeadingBlock[],
-  minHeadingCount: number,
-): number | undefined {
-  const countByLevel: number[] = [];
-  for (const { heading } of blocks) {
-    countByLevel[heading.level] = (countByLevel[heading.level] ?? 0) + 1;
-  }
-  const level = countByLevel.findIndex((count) => count >= minHeadingCount);
-  return level === -1 ? undefined : level;
 }
 
 /** Reads a line such as `Slides: 4-6` directly under the heading or under its `Timing:` line. */

@@ -1,6 +1,5 @@
 import { foldFullWidth } from '../text/foldFullWidth';
 import { getLineText } from './getLineText';
-import { mayContainTime } from './mayContainTime';
 import { parseTimeNotation, type TimeNotation } from './parseTimeNotation';
 import { TIME, TIME_PREFIX } from './timePatterns';
 
@@ -26,7 +25,7 @@ const QUALIFIERS = [
 ].join('|');
 
 const KEYWORDS = `${TOTAL_WORDS}|${DURATION_WORDS}|${TIME_WORDS}`;
-const KEYWORD = new RegExp(KEYWORDS, 'i');
+const KEYWORD = new RegExp(KEYWORDS);
 const TOTAL_WORD = new RegExp(TOTAL_WORDS, 'i');
 const DURATION_WORD = new RegExp(DURATION_WORDS, 'i');
 
@@ -40,16 +39,21 @@ const LABELLED_TIME = new RegExp(
 
 /** Reads a source line such as `**Timing:** 2 min` or `Total: 10 minutes`. */
 export function parseTimeLabel(markdown: string): TimeLabel | null {
-  if (!mayContainTime(markdown) || !KEYWORD.test(markdown)) return null;
+  if (!hasKeyword(markdown)) return null;
   const match = LABELLED_TIME.exec(foldFullWidth(getLineText(markdown)));
   if (!match) return null;
 
   const [, label = '', nameSeparator, timeText = ''] = match;
   const time = parseTimeNotation(timeText);
-  if (!time || !KEYWORD.test(label)) return null;
+  if (!time || !hasKeyword(label)) return null;
   const isAtLineStart = match.index === 0;
   if (TOTAL_WORD.test(label)) return { kind: 'total', time, isAtLineStart };
   // `Timing (2 min)` and `Runtime - 2 min` name a section.
   if (nameSeparator !== undefined) return null;
   return { kind: DURATION_WORD.test(label) ? 'duration' : 'time', time, isAtLineStart };
+}
+
+/** Lower-casing once is faster than a case-insensitive search for this many alternatives. */
+function hasKeyword(text: string): boolean {
+  return KEYWORD.test(text.toLowerCase());
 }

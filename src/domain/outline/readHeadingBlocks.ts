@@ -3,7 +3,6 @@ import { isBracketed } from './findBracketedTime';
 import { findLineHeadings } from './findLineHeadings';
 import { getLineText } from './getLineText';
 import type { Heading, HeadingBlock } from './Heading';
-import { mayContainTime } from './mayContainTime';
 import type { TimeNotation } from './parseTimeNotation';
 import type { OutlineLine } from './readOutlineLines';
 import { stripInlineMarkup } from './stripInlineMarkup';
@@ -64,11 +63,11 @@ function createStructure(
 function findBodyTime(bodyLines: readonly OutlineLine[]): TimeNotation | null {
   const firstLine = bodyLines[0];
   if (!firstLine) return null;
-  return parseTimeOnlyLine(firstLine.markdown) ?? findLabelledTime(bodyLines);
+  return parseTimeOnlyLine(firstLine) ?? findLabelledTime(bodyLines);
 }
 
-function parseTimeOnlyLine(markdown: string): TimeNotation | null {
-  if (!mayContainTime(markdown)) return null;
+function parseTimeOnlyLine({ markdown, hasPossibleTime }: OutlineLine): TimeNotation | null {
+  if (!hasPossibleTime) return null;
   const text = getLineText(markdown);
   const { name, time } = extractTime(text);
   return name === '' || isBracketed(text) ? time : null;

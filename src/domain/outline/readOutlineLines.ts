@@ -1,15 +1,20 @@
 import type { Token } from 'markdown-it';
 import { getElement } from '../getElement';
 import { createMarkdownParser } from './createMarkdownParser';
+import { mayContainTime } from './mayContainTime';
 import { parseTimeLabel, type TimeLabel } from './parseTimeLabel';
 import { removeFrontMatter } from './removeFrontMatter';
 
 export type OutlineLine = {
+  kind: 'heading' | 'text' | 'html';
+  /** The heading level, or 0. */
+  level: number;
   lineNumber: number;
   /** The inline content of a heading, or the whole source line otherwise. */
   markdown: string;
+  hasPossibleTime: boolean;
   label: TimeLabel | null;
-} & ({ kind: 'heading'; level: number } | { kind: 'text' | 'html' });
+};
 
 const LINE_START_LENGTH = 800;
 const LINE_END_LENGTH = 200;
@@ -36,19 +41,27 @@ export function readOutlineLines(text: string): OutlineLine[] {
     const [startLine, endLine] = map;
     const openingToken = tokens[tokenIndex - 1];
     if (openingToken?.type === 'heading_open' && !isParagraphAboveRule(map, sourceLines)) {
-      const level = Number(openingToken.tag[1]);
-      const label = parseTimeLabel(content);
-      lines.push({ kind: 'heading', lineNumber: startLine, markdown: content, label, level });
+      lines.push(createLine('heading', startLine, content, Number(openingToken.tag[1])));
       return;
     }
     const kind = type === 'html_block' ? 'html' : 'text';
     for (let lineNumber = startLine; lineNumber < endLine; lineNumber++) {
       const markdown = getElement(sourceLines, lineNumber).trimEnd();
-      if (markdown !== '')
-        lines.push({ kind, lineNumber, markdown, label: parseTimeLabel(markdown) });
+      if (markdown !== '') lines.push(createLine(kind, lineNumber, markdown));
     }
   });
   return lines;
+}
+
+function createLine(
+  kind: OutlineLine['kind'],
+  lineNumber: number,
+  markdown: string,
+  level = 0,
+): OutlineLine {
+  const hasPossibleTime = mayContainTime(markdown);
+  const label = hasPossibleTime ? parseTimeLabel(markdown) : null;
+  return { kind, level, lineNumber, markdown, hasPossibleTime, label };
 }
 
 function parseBlocks(source: string): Token[] {

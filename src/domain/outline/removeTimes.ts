@@ -11,7 +11,7 @@ export type TimeMatch = { time: TimeNotation; start: number; end: number; replac
 const MAX_MATCH_COUNT = 2;
 
 const LEADING_SEPARATOR = /^[ :：|·・–—-]+/;
-const TRAILING_SEPARATOR = / ?[:：|·–—-]$/;
+const TRAILING_SEPARATORS = ':：|·–—-';
 const FINAL_PUNCTUATION = ['.', ':', '：'];
 
 /** Removes from `text` the times that `findTime` finds in its full-width-folded form. */
@@ -44,7 +44,7 @@ function removeMatch(text: string, { start, end, replacement }: TimeMatch): stri
   const suffix = text.slice(end);
   if (prefix === '') return suffix.replace(LEADING_SEPARATOR, '');
   if (suffix === '' || FINAL_PUNCTUATION.includes(suffix)) {
-    return prefix.replace(TRAILING_SEPARATOR, '');
+    return TRAILING_SEPARATORS.includes(prefix.slice(-1)) ? prefix.slice(0, -1).trimEnd() : prefix;
   }
   return prefix + replacement + suffix;
 }

@@ -2,7 +2,7 @@ import type { Token } from 'markdown-it';
 import { createMarkdownParser } from './createMarkdownParser';
 
 const MARKUP_START = /[*_`<&\\]|~~|\]\(/;
-const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
+const IRREGULAR_WHITESPACE = /\s\s|[^\S ]/;
 
 /** Other text in angle brackets, such as `Vec<T>`, is content. */
 const FORMATTING_HTML =
@@ -13,7 +13,7 @@ const markdownParser = createMarkdownParser();
 /** Returns the plain text of inline Markdown, with each run of whitespace as one space. */
 export function stripInlineMarkup(markdown: string): string {
   const text = MARKUP_START.test(markdown) ? renderPlainText(markdown) : markdown;
-  return text.replace(IRREGULAR_WHITESPACE, ' ').trim();
+  return (IRREGULAR_WHITESPACE.test(text) ? text.replace(/\s+/g, ' ') : text).trim();
 }
 
 function renderPlainText(markdown: string): string {
