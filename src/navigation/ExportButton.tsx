@@ -2,14 +2,37 @@ import Share from 'lucide-react-native/icons/share';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
 import { useServices } from '../components/ServicesContext';
 import { useDialogs } from '../components/useDialogs';
 import type { ReportExporter, ReportFormat, ReportSubject } from '../stores/history/ReportExporter';
 import { useColours } from '../theme/ColourSchemeContext';
-import { MIN_TOUCH_SIZE } from '../theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import { useTierGate } from './useTierGate';
+
+function ExportProgress({ ratio }: { ratio: number }): ReactElement {
+  const { t } = useTranslation();
+  const colours = useColours();
+  const percent = Math.round(ratio * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('report.progress')}
+      aria-valuetext={t('results.percent', { percent })}
+      style={styles.progress}
+    >
+      {percent > 0 && (
+        <AppText variant="captionStrong" colour="accent">
+          {t('results.percent', { percent })}
+        </AppText>
+      )}
+      <ActivityIndicator aria-hidden color={colours.accent} />
+    </View>
+  );
+}
 
 type ExportButtonProps = { exporter: ReportExporter; subject: ReportSubject };
 
@@ -18,7 +41,6 @@ export const ExportButton = observer(function ExportButton({
   subject,
 }: ExportButtonProps): ReactElement {
   const { t } = useTranslation();
-  const colours = useColours();
   const { logError } = useServices();
   const { showMenu, showMessage } = useDialogs();
   const { ensureFeature } = useTierGate();
@@ -40,17 +62,19 @@ export const ExportButton = observer(function ExportButton({
     ]);
   }
 
-  return exporter.isExporting ? (
-    <ActivityIndicator
-      aria-label={t('report.progress')}
-      color={colours.accent}
-      style={styles.indicator}
-    />
-  ) : (
+  return exporter.progressRatio === null ? (
     <IconButton Icon={Share} label={t('report.export')} onPress={showFormatMenu} />
+  ) : (
+    <ExportProgress ratio={exporter.progressRatio} />
   );
 });
 
 const styles = StyleSheet.create({
-  indicator: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    height: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.md,
+  },
 });

@@ -53,8 +53,8 @@ function renderTrend(t: TFunction, trend: TrendPoint[]): Html {
     </section>`;
 }
 
-function renderAverageBar(deltaSec: number, maxDeviationSec: number): Html {
-  const widthPct = (50 * Math.abs(deltaSec)) / maxDeviationSec;
+function renderAverageBar(deltaSec: number, scaleSec: number): Html {
+  const widthPct = (50 * Math.abs(deltaSec)) / scaleSec;
   const leftPct = deltaSec > 0 ? 50 : 50 - widthPct;
   const className = getBarClassName(deltaSec > 0);
   return renderHtml`
@@ -70,7 +70,7 @@ function renderTalkAverages(t: TFunction, talk: TalkAverages): Html {
     {
       heading: '',
       className: 'bars',
-      renderCell: (row) => renderAverageBar(row.averageDeltaSec, talk.maxDeviationSec),
+      renderCell: (row) => renderAverageBar(row.averageDeltaSec, talk.scaleSec),
     },
     { heading: t('report.runs'), className: 'number', renderCell: (row) => row.runCount },
     {

@@ -20,7 +20,7 @@ export const REPORT_STYLES = renderHtml`<style>
   svg { display: block; }
 
   table { width: 100%; border-collapse: collapse; }
-  th, td { padding: 4pt 0 4pt 10pt; border-bottom: 0.5pt solid #DFE1EA; text-align: left; }
+  th, td { padding: 3pt 0 3pt 16pt; border-bottom: 0.5pt solid #DFE1EA; text-align: left; }
   th:first-child, td:first-child { padding-left: 0; }
   th { border-bottom: 1pt solid #14161F; font-size: 8.5pt; }
   th, .number, .label { white-space: nowrap; }

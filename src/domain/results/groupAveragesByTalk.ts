@@ -1,10 +1,13 @@
 import type { Talk } from '../talk/Talk';
 import type { SectionAverage } from './RunStatistics';
 
+/** Keeps a difference of a few seconds from filling a bar. */
+const MIN_SCALE_SEC = 30;
+
 export type TalkAverages = Pick<Talk, 'id' | 'title'> & {
   sections: (SectionAverage & { name: string })[];
-  /** The largest absolute `averageDeltaSec`, and at least 1; the scale of the talk's bars. */
-  maxDeviationSec: number;
+  /** The absolute `averageDeltaSec` that fills a bar. */
+  scaleSec: number;
 };
 
 /** Returns the most recently updated talk first. Deleted sections are left out. */
@@ -21,8 +24,8 @@ export function groupAveragesByTalk(
         return average ? { ...average, name } : [];
       });
       const deviationsSec = sections.map(({ averageDeltaSec }) => Math.abs(averageDeltaSec));
-      const maxDeviationSec = Math.max(1, ...deviationsSec);
-      return { id: talk.id, title: talk.title, sections, maxDeviationSec };
+      const scaleSec = Math.max(MIN_SCALE_SEC, ...deviationsSec);
+      return { id: talk.id, title: talk.title, sections, scaleSec };
     })
     .filter(({ sections }) => sections.length > 0);
 }

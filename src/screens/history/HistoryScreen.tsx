@@ -2,11 +2,11 @@ import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ExportProgress } from '../../components/ExportProgress';
+import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { ProBadge } from '../../components/ProBadge';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
+import { RowGroup } from '../../components/RowGroup';
 import { RunFilterControls } from '../../components/RunFilterControls';
 import { StateMessage } from '../../components/StateMessage';
 import { useStores } from '../../components/StoresContext';
@@ -37,9 +37,7 @@ export const HistoryScreen = observer(function HistoryScreen({
   const { summaries, pendingQuery } = list;
   const isEmpty = summaries.length === 0 && !pendingQuery;
   const isFiltered = canFilter && (filter.talkId !== null || filter.mode !== null);
-  const exporter = useExportButton(
-    useMemo(() => (isEmpty ? null : { kind: 'history', filter }), [filter, isEmpty]),
-  );
+  useExportButton(useMemo(() => (isEmpty ? null : { kind: 'history', filter }), [filter, isEmpty]));
 
   function openStatistics(): void {
     if (ensureFeature('statistics')) navigation.navigate('Statistics', filter);
@@ -50,7 +48,18 @@ export const HistoryScreen = observer(function HistoryScreen({
       data={summaries}
       renderItem={({ item }) => <HistoryRow summary={item} />}
       onEndReached={() => list.loadNextPage()}
-      beforeItems={canFilter && <RunFilterControls filter={filter} onChange={setFilter} />}
+      beforeItems={
+        <>
+          {canFilter && <RunFilterControls filter={filter} onChange={setFilter} />}
+          {!isEmpty && (
+            <RowGroup>
+              <ListRow label={t('common.screenTitles.Statistics')} onPress={openStatistics}>
+                <ProBadge feature="statistics" />
+              </ListRow>
+            </RowGroup>
+          )}
+        </>
+      }
       afterItems={pendingQuery ? <QueryPlaceholder query={pendingQuery} /> : <HiddenResultsRow />}
       ListEmptyComponent={
         isEmpty ? (
@@ -60,19 +69,6 @@ export const HistoryScreen = observer(function HistoryScreen({
             message={t(isFiltered ? 'history.noMatch.message' : 'history.empty.message')}
           />
         ) : null
-      }
-      footer={
-        !isEmpty && (
-          <>
-            <ExportProgress exporter={exporter} />
-            <Button
-              variant="secondary"
-              label={t('common.screenTitles.Statistics')}
-              accessory={<ProBadge feature="statistics" />}
-              onPress={openStatistics}
-            />
-          </>
-        )
       }
     />
   );

@@ -2,7 +2,6 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ExportProgress } from '../../components/ExportProgress';
 import { ListScreen } from '../../components/ListScreen';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { RunFilterControls } from '../../components/RunFilterControls';
@@ -26,9 +25,7 @@ export const StatisticsScreen = observer(function StatisticsScreen({
   const statistics = query.value;
   const talkAverages = groupAveragesByTalk(statistics?.sectionAverages ?? [], talkStore.talks);
   const isEmpty = statistics?.totals.runCount === 0 && talkAverages.length === 0;
-  const exporter = useExportButton(
-    useMemo(() => (isEmpty ? null : { kind: 'history', filter }), [filter, isEmpty]),
-  );
+  useExportButton(useMemo(() => (isEmpty ? null : { kind: 'history', filter }), [filter, isEmpty]));
 
   return (
     <ListScreen
@@ -52,7 +49,6 @@ export const StatisticsScreen = observer(function StatisticsScreen({
           />
         ) : null
       }
-      footer={exporter.isExporting && <ExportProgress exporter={exporter} />}
     />
   );
 });

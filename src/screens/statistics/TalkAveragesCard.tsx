@@ -45,7 +45,7 @@ export function TalkAveragesCard({ talkAverages }: { talkAverages: TalkAverages 
             detail={t('history.runCount', { count: runCount })}
             deltaSec={averageDeltaSec}
           />
-          <DeviationBar ratio={averageDeltaSec / talkAverages.maxDeviationSec} />
+          <DeviationBar ratio={averageDeltaSec / talkAverages.scaleSec} />
         </View>
       ))}
     </Card>

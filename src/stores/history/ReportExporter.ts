@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { action, makeObservable, observable } from 'mobx';
 import type { HistoryRepository } from '../../database/HistoryRepository';
 import type { StatisticsRepository } from '../../database/StatisticsRepository';
 import { groupAveragesByTalk } from '../../domain/results/groupAveragesByTalk';
@@ -10,9 +9,10 @@ import { CsvFormatter } from '../../reports/CsvFormatter';
 import { getCsvDelimiter } from '../../reports/getCsvDelimiter';
 import { MAX_REPORT_RUN_COUNT, renderHistoryReport } from '../../reports/renderHistoryReport';
 import { renderRunReport } from '../../reports/renderRunReport';
+import type { ExportFile } from '../../services/FileService';
 import type { Services } from '../../services/Services';
 import type { CoreStores } from '../CoreStores';
-import { yieldToEventLoop } from '../yieldToEventLoop';
+import { TaskRunner } from '../TaskRunner';
 import { loadFullCoachNotes } from './loadFullCoachNotes';
 
 const CSV_PAGE_SIZE = 100;
@@ -22,8 +22,7 @@ export type ReportSubject = { kind: 'run'; run: Run } | { kind: 'history'; filte
 
 /** Writes a report and opens the share sheet with it. Each screen has its own exporter. */
 export class ReportExporter {
-  progressRatio: number | null = null;
-
+  private readonly taskRunner = new TaskRunner<ReportFormat>();
   private isCancelled = false;
 
   constructor(
@@ -31,25 +30,17 @@ export class ReportExporter {
     private readonly historyRepository: HistoryRepository,
     private readonly statisticsRepository: StatisticsRepository,
     private readonly stores: Pick<CoreStores, 'localeStore' | 'talkStore'>,
-  ) {
-    makeObservable<this, 'setProgress'>(this, { progressRatio: observable, setProgress: action });
+  ) {}
+
+  /** From 0 to 1 during long work, else `null`. */
+  get progressRatio(): number | null {
+    return this.taskRunner.currentTask ? this.taskRunner.progressRatio : null;
   }
 
-  get isExporting(): boolean {
-    return this.progressRatio !== null;
-  }
-
-  async exportReport(subject: ReportSubject, format: ReportFormat): Promise<void> {
+  exportReport(subject: ReportSubject, format: ReportFormat): Promise<void> {
     this.isCancelled = false;
     const fileName = createFileName(this.getFileTitle(subject), format);
-    this.setProgress(0);
-    try {
-      await (format === 'csv'
-        ? this.shareCsv(subject, fileName)
-        : this.sharePdf(subject, fileName));
-    } finally {
-      this.setProgress(null);
-    }
+    return format === 'csv' ? this.shareCsv(subject, fileName) : this.sharePdf(subject, fileName);
   }
 
   /** Keeps the share sheet of a running export from opening over another screen. */
@@ -57,41 +48,43 @@ export class ReportExporter {
     this.isCancelled = true;
   }
 
-  private setProgress(ratio: number | null): void {
-    this.progressRatio = ratio;
-  }
-
   private async shareCsv(subject: ReportSubject, fileName: string): Promise<void> {
     const { i18n, deviceLocale } = this.stores.localeStore;
     const formatter = new CsvFormatter(i18n.t, getCsvDelimiter(deviceLocale));
     const file = this.services.files.createExportFile(fileName, 'text/csv');
-    const appendRuns = (runs: Run[]): void => file.appendText(formatter.formatRuns(runs));
     file.appendText(formatter.formatHeader());
-    if (subject.kind === 'run') appendRuns([subject.run]);
-    else await this.readRunPages(subject.filter, appendRuns);
+    if (subject.kind === 'run') file.appendText(formatter.formatRuns([subject.run]));
+    else await this.appendHistory(file, formatter, subject.filter);
     if (!this.isCancelled) await file.openShareSheet();
   }
 
-  private async readRunPages(filter: RunFilter, handlePage: (runs: Run[]) => void): Promise<void> {
-    const runCount = await this.historyRepository.countResults(filter);
+  private appendHistory(
+    file: ExportFile,
+    formatter: CsvFormatter,
+    filter: RunFilter,
+  ): Promise<void> {
     const loadPage = (before?: Run): Promise<Run[]> =>
       this.historyRepository.loadResultRuns(filter, { limit: CSV_PAGE_SIZE, before });
-    let readCount = 0;
-    let page = await loadPage();
-    while (page.length > 0 && !this.isCancelled) {
-      handlePage(page);
-      readCount += page.length;
-      this.setProgress(readCount / runCount);
-      await yieldToEventLoop();
-      page = await loadPage(page.at(-1));
-    }
+    return this.taskRunner.runTask('csv', async (reportProgress) => {
+      const runCount = await this.historyRepository.countResults(filter);
+      let writtenCount = 0;
+      let page = await loadPage();
+      while (page.length > 0 && !this.isCancelled) {
+        file.appendText(formatter.formatRuns(page));
+        writtenCount += page.length;
+        await reportProgress(writtenCount / runCount);
+        page = await loadPage(page.at(-1));
+      }
+    });
   }
 
-  private async sharePdf(subject: ReportSubject, fileName: string): Promise<void> {
-    const html = await (subject.kind === 'run'
-      ? this.createRunHtml(subject.run)
-      : this.createHistoryHtml(subject.filter));
-    if (!this.isCancelled) await this.services.files.sharePdf(fileName, html);
+  private sharePdf(subject: ReportSubject, fileName: string): Promise<void> {
+    return this.taskRunner.runTask('pdf', async () => {
+      const html = await (subject.kind === 'run'
+        ? this.createRunHtml(subject.run)
+        : this.createHistoryHtml(subject.filter));
+      if (!this.isCancelled) await this.services.files.sharePdf(fileName, html);
+    });
   }
 
   private async createRunHtml(run: Run): Promise<string> {

@@ -1,0 +1,46 @@
+import { buildRun, buildSection, buildTalk } from '../../../test/support/builders';
+import { applyRehearsalTimes } from './applyRehearsalTimes';
+import { getRunResult } from './getRunResult';
+
+/** Returns the outcome for a section of 100 s that took `actualSecs`, newest first. */
+function rehearseSection(actualSecs, fields = {}) {
+  const talk = buildTalk({ sections: [buildSection({ plannedSec: 100, ...fields })] });
+  const results = actualSecs.map((sec) => getRunResult(buildRun({ talk, actualSecs: [sec] })));
+  return applyRehearsalTimes(talk.sections, results)[0];
+}
+
+test.each([
+  [[130], 130],
+  [[120, 125], 123],
+  [[90, 600, 110], 110],
+  [[90, 90, 90, 200, 200, 200, 200], 90],
+  [[1], 5],
+  [[90_000], 86_400],
+])('plans the times %j as %i s', (actualSecs, expectedSec) => {
+  expect(rehearseSection(actualSecs).section.plannedSec).toBe(expectedSec);
+});
+
+test('moves a default minimum with the planned time', () => {
+  expect(rehearseSection([30]).section).toMatchObject({ plannedSec: 30, minSec: 15 });
+});
+
+test('does not go below a minimum that the user set', () => {
+  expect(rehearseSection([30], { minSec: 80 })).toMatchObject({
+    section: { plannedSec: 80, minSec: 80 },
+    exception: 'minimum',
+  });
+});
+
+test('keeps a fixed section', () => {
+  expect(rehearseSection([30], { fixed: true })).toMatchObject({
+    section: { plannedSec: 100 },
+    exception: 'fixed',
+  });
+});
+
+test('keeps a section that was never measured', () => {
+  expect(rehearseSection([])).toMatchObject({
+    section: { plannedSec: 100 },
+    exception: 'unmeasured',
+  });
+});
