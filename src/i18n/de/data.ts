@@ -1,7 +1,7 @@
 export const data = {
   backup: {
     title: 'Backup',
-    note: 'Deine Vorträge sind nicht in iCloud- oder Google-Backups. Für ein neues Handy sicherst du eine Backup-Datei und stellst sie dort wieder her.',
+    note: 'Deine Vorträge sind nicht in iCloud- oder Google-Backups. Für ein neues Telefon sicherst du eine Backup-Datei und stellst sie dort wieder her.',
     create: 'Backup sichern',
     description: 'Alle Vorträge und Ergebnisse in einer Datei',
     fileName: 'Speaker Timer Backup {{date}}',

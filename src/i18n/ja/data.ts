@@ -3,7 +3,7 @@ export const data = {
     title: 'バックアップ',
     note: 'トークはiCloudやGoogleのバックアップに含まれません。機種変更のときは、バックアップを保存して新しい端末で復元してください。',
     create: 'バックアップを保存',
-    description: 'すべてのトークと結果を1つのファイルに',
+    description: 'トークと結果を1つのファイルに',
     fileName: 'Speaker Timer バックアップ {{date}}',
     full: {
       title: 'すべての結果は入りません',

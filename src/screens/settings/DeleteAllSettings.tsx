@@ -1,19 +1,16 @@
-import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { useStores } from '../../components/StoresContext';
 import { useDataAction } from '../../components/useDataAction';
 import { useDialogs } from '../../components/useDialogs';
+import { DataTaskRow } from './DataTaskRow';
 
-export const DeleteAllSettings = observer(function DeleteAllSettings(): ReactElement {
+export function DeleteAllSettings(): ReactElement {
   const { t } = useTranslation();
   const startAction = useDataAction();
   const { showConfirmation, showMessage } = useDialogs();
   const { dataStore } = useStores();
-  const { currentTask } = dataStore.taskRunner;
 
   async function deleteAllData(): Promise<void> {
     const isConfirmed = await showConfirmation({
@@ -29,16 +26,12 @@ export const DeleteAllSettings = observer(function DeleteAllSettings(): ReactEle
 
   return (
     <RowGroup>
-      <ListRow
+      <DataTaskRow
+        tasks={['deleteAllData']}
         variant="destructive"
         label={t('data.deleteAll.action')}
-        isDisabled={currentTask !== null}
         onPress={() => startAction('deleteAllData', deleteAllData)}
-      >
-        {currentTask === 'deleteAllData' && (
-          <ActivityIndicator aria-label={t('data.progress.deleteAllData')} />
-        )}
-      </ListRow>
+      />
     </RowGroup>
   );
-});
+}

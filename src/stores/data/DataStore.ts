@@ -19,7 +19,7 @@ import { TaskRunner } from '../TaskRunner';
 import type { WatchStore } from '../watch/WatchStore';
 import { BlockedTaskError } from './BlockedTaskError';
 
-type DataTask = 'createBackup' | 'readBackup' | 'restoreBackup' | 'deleteAllData';
+export type DataTask = 'createBackup' | 'readBackup' | 'restoreBackup' | 'deleteAllData';
 
 /** `omittedRunCount` counts the oldest runs, which did not fit into the size limit. */
 type WrittenBackup = { file: ExportFile; omittedRunCount: number };
