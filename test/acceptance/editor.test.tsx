@@ -165,6 +165,7 @@ describe('editing', () => {
     await enterText('Cue card', 'Slow down');
 
     expect(['Opening', 'Body', 'Closing'].map(getRenderCount)).toEqual([0, 4, 0]);
+    renderSpies.forEach((spy) => spy.mockRestore());
   });
 
   test.each([
@@ -351,6 +352,16 @@ describe('speakers and slides', () => {
     expect(screen.getByLabelText('No speaker · 7:00')).toBeVisible();
   });
 
+  test('removes a speaker after confirmation', async () => {
+    const services = await openEditor(PRO_FIELD_TALK, 'pro');
+    await pressButton('Speakers');
+
+    await pressButton('Remove Host');
+    await pressDialogButton(services, 'Remove');
+
+    expect(screen.getByText('No speakers yet')).toBeVisible();
+  });
+
   test('points out overlapping slide ranges', async () => {
     await openEditor(PRO_FIELD_TALK, 'pro');
     await pressButton(/^Body/);
@@ -383,6 +394,19 @@ describe('zones', () => {
       backgroundColor: '#172554',
     });
     expect(screen.getByText('4:15')).toHaveStyle({ color: '#FFFFFF' });
+  });
+
+  test.each([
+    ['Remove warning 1', 'Remove', DEFAULT_ZONES.slice(0, 1)],
+    ['Reset to default', 'Reset', DEFAULT_ZONES],
+  ])('%s applies after confirmation', async (label, confirmLabel, expectedZones) => {
+    const services = await openEditor(PRO_FIELD_TALK, 'pro');
+    await pressButton(/^Zones/);
+
+    await pressButton(label);
+    await pressDialogButton(services, confirmLabel);
+
+    expect((await loadStoredTalk(services)).zones).toEqual(expectedZones);
   });
 
   test('points out a fixed time that exceeds the target', async () => {

@@ -1,17 +1,23 @@
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ColourDot } from '../../components/ColourDot';
 import { getSpeakerTotal } from '../../domain/talk/getSpeakerTotal';
-import type { Talk } from '../../domain/talk/Talk';
 import { formatDuration } from '../../domain/time/formatDuration';
 import { joinDetails } from '../../i18n/joinDetails';
+import type { EditedTalk } from '../../stores/editor/EditedTalk';
 import { SPACING } from '../../theme/metrics';
 
 /** Each speaker's planned time, and that of the sections without a speaker. */
-export function SpeakerTotals({ talk: { sections, speakers } }: { talk: Talk }): ReactElement {
+export const SpeakerTotals = observer(function SpeakerTotals({
+  editedTalk,
+}: {
+  editedTalk: EditedTalk;
+}): ReactElement {
   const { t } = useTranslation();
+  const { sections, speakers } = editedTalk.talk;
   const unassignedRow = { id: null, name: t('editor.speakers.unassigned'), colour: 'transparent' };
   const hasUnassignedSections = sections.some(({ speakerId }) => speakerId === null);
   const rows = hasUnassignedSections ? [...speakers, unassignedRow] : speakers;
@@ -34,7 +40,7 @@ export function SpeakerTotals({ talk: { sections, speakers } }: { talk: Talk }):
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.md, paddingVertical: SPACING.lg },

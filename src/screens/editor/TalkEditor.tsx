@@ -73,7 +73,7 @@ export const TalkEditor = observer(function TalkEditor({
             />
           ))}
           {isEditable && <AddSectionButton store={store} />}
-          <TalkOptions editedTalk={editedTalk} />
+          <TalkOptions store={store} />
           {inlineFooter}
         </ScrollView>
       )}

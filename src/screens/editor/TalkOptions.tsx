@@ -9,21 +9,21 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { setEndingProtected } from '../../domain/talk/sectionEdits';
 import { useAppNavigation } from '../../navigation/routes';
 import { useTierGate } from '../../navigation/useTierGate';
-import type { EditedTalk } from '../../stores/editor/EditedTalk';
+import type { TalkEditorStore } from '../../stores/editor/TalkEditorStore';
 import { SpeakerTotals } from './SpeakerTotals';
 
 /** The settings of the whole talk, and the links to its speakers and zones. */
 export const TalkOptions = observer(function TalkOptions({
-  editedTalk,
+  store: { editedTalk, options },
 }: {
-  editedTalk: EditedTalk;
+  store: TalkEditorStore;
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { ensureFeature } = useTierGate();
   const { entitlementStore } = useStores();
-  const { talk, talkId, isEditable, hasDefaultZones } = editedTalk;
-  const hasSpeakers = talk.speakers.length > 0;
+  const { talkId, isEditable, hasDefaultZones } = editedTalk;
+  const hasSpeakers = options.speakers.length > 0;
   const hasInactiveSpeakers = hasSpeakers && !entitlementStore.hasFeature('sectionDetails');
   const hasInactiveZones = !hasDefaultZones && !entitlementStore.hasFeature('customZones');
 
@@ -41,7 +41,7 @@ export const TalkOptions = observer(function TalkOptions({
         <SwitchRow
           label={t('editor.protectedEnding.label')}
           description={t('editor.protectedEnding.description')}
-          isChecked={talk.protectedEndingSectionId !== null}
+          isChecked={options.protectedEndingSectionId !== null}
           isDisabled={!isEditable}
           onChange={(isProtected) =>
             editedTalk.updateTalk(setEndingProtected(editedTalk.talk.sections, isProtected))
@@ -50,13 +50,13 @@ export const TalkOptions = observer(function TalkOptions({
         <SwitchRow
           label={t('editor.autoAdvance.label')}
           description={t('editor.autoAdvance.description')}
-          isChecked={talk.autoAdvance}
+          isChecked={options.autoAdvance}
           isDisabled={!isEditable}
           onChange={(autoAdvance) => editedTalk.updateTalk({ autoAdvance })}
         />
         <ListRow
           label={t('common.screenTitles.Zones')}
-          value={t('editor.zones.warningCount', { count: talk.zones.length - 1 })}
+          value={t('editor.zones.warningCount', { count: options.zones.length - 1 })}
           description={hasInactiveZones ? t('editor.keptForPro') : undefined}
           isDisabled={!isEditable}
           onPress={openZones}
@@ -67,14 +67,13 @@ export const TalkOptions = observer(function TalkOptions({
       <RowGroup>
         <ListRow
           label={t('common.screenTitles.Speakers')}
-          value={hasSpeakers ? String(talk.speakers.length) : undefined}
           description={hasInactiveSpeakers ? t('editor.keptForPro') : undefined}
           isDisabled={!isEditable}
           onPress={openSpeakers}
         >
           <ProBadge feature="sectionDetails" />
         </ListRow>
-        {hasSpeakers && <SpeakerTotals talk={talk} />}
+        {hasSpeakers && <SpeakerTotals editedTalk={editedTalk} />}
       </RowGroup>
     </>
   );

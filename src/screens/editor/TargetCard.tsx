@@ -33,8 +33,9 @@ export const TargetCard = observer(function TargetCard({
   onOpenSmartFit,
 }: TargetCardProps): ReactElement {
   const { t } = useTranslation();
-  const { talk, isEditable } = store.editedTalk;
-  const plannedSec = sumPlannedSec(talk.sections);
+  const { plan } = store;
+  const { isEditable } = store.editedTalk;
+  const plannedSec = sumPlannedSec(plan.sections);
   const expandedIndex = store.sectionEditors.findIndex((editor) => editor.isExpanded);
   return (
     <Card style={isEditable && styles.cardWithButton}>
@@ -53,11 +54,11 @@ export const TargetCard = observer(function TargetCard({
         </View>
       </FieldRow>
       <SectionTimeline
-        sections={talk.sections}
+        sections={plan.sections}
         getFillRatio={(index) => (index === expandedIndex ? 1 : 0)}
       />
       <SplitRow>
-        <PlanDeltaBadge deltaSec={plannedSec - talk.targetSec} />
+        <PlanDeltaBadge deltaSec={plannedSec - plan.targetSec} />
         {isEditable && (
           <Button
             variant="text"

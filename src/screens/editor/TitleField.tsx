@@ -6,6 +6,7 @@ import { bindDraftField } from '../../components/bindDraftField';
 import { TextField } from '../../components/TextField';
 import type { TalkEditorStore } from '../../stores/editor/TalkEditorStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 
 export const TitleField = observer(function TitleField({
   store: { draft, editedTalk },
@@ -19,7 +20,11 @@ export const TitleField = observer(function TitleField({
       label={t('editor.title')}
       editable={editedTalk.isEditable}
       selectTextOnFocus
-      maxFontSizeMultiplier={1.3}
+      multiline
+      scrollEnabled={false}
+      returnKeyType="done"
+      submitBehavior="blurAndSubmit"
+      maxFontSizeMultiplier={1.5}
       style={[TEXT_STYLES.title, styles.input]}
       {...bindDraftField(t, draft, 'title')}
     />
@@ -27,5 +32,5 @@ export const TitleField = observer(function TitleField({
 });
 
 const useStyles = createThemedStyles((colours) => ({
-  input: { minHeight: 56, backgroundColor: colours.surface },
+  input: { minHeight: MIN_TOUCH_SIZE, fontSize: 22, backgroundColor: colours.surface },
 }));

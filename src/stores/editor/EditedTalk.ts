@@ -10,7 +10,12 @@ export class EditedTalk {
     private readonly talkStore: TalkStore,
     private readonly initialTalk: Talk,
   ) {
-    makeObservable(this, { talk: computed, isEditable: computed, isDeleted: computed });
+    makeObservable(this, {
+      talk: computed,
+      isEditable: computed,
+      isDeleted: computed,
+      hasDefaultZones: computed,
+    });
   }
 
   get talkId(): string {

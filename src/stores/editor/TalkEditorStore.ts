@@ -1,8 +1,8 @@
-import { action, compareShallow, computed, makeObservable } from 'mobx';
+import { action, compareShallow, computed, computedStruct, makeObservable } from 'mobx';
 import { canAddSection } from '../../domain/entitlement/tierRules';
 import { getUnusedName, type NameFormatter } from '../../domain/talk/getUnusedName';
 import { appendSection } from '../../domain/talk/sectionEdits';
-import type { Section } from '../../domain/talk/Talk';
+import type { Section, Talk } from '../../domain/talk/Talk';
 import { formatTalkForm, validateTalkForm, type TalkFormValues } from '../../domain/talk/talkForm';
 import type { EntitlementStore } from '../EntitlementStore';
 import type { EditedTalk } from './EditedTalk';
@@ -28,6 +28,8 @@ export class TalkEditorStore {
     });
     makeObservable(this, {
       sectionEditors: computed({ equals: compareShallow }),
+      plan: computedStruct,
+      options: computedStruct,
       hasErrors: computed,
       canAddSection: computed,
       toggleSection: action,
@@ -38,6 +40,18 @@ export class TalkEditorStore {
 
   get sectionEditors(): SectionEditor[] {
     return this.editedTalk.talk.sections.map((section) => this.getSectionEditor(section));
+  }
+
+  /** The times alone, so that typing a name or a cue re-renders nothing that reads them. */
+  get plan(): { targetSec: number; sections: Pick<Section, 'id' | 'plannedSec'>[] } {
+    const { targetSec, sections } = this.editedTalk.talk;
+    return { targetSec, sections: sections.map(({ id, plannedSec }) => ({ id, plannedSec })) };
+  }
+
+  /** The fields that no keystroke in the editor changes. */
+  get options(): Pick<Talk, 'protectedEndingSectionId' | 'autoAdvance' | 'zones' | 'speakers'> {
+    const { protectedEndingSectionId, autoAdvance, zones, speakers } = this.editedTalk.talk;
+    return { protectedEndingSectionId, autoAdvance, zones, speakers };
   }
 
   get hasErrors(): boolean {
