@@ -31,6 +31,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'app.speakertimer',
     appleTeamId: getSetting('APPLE_TEAM_ID'),
+    // The watch app must have the phone app's build number, and its target reads it from here.
+    buildNumber: getSetting('EAS_BUILD_IOS_BUILD_NUMBER'),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
@@ -72,7 +74,7 @@ const config: ExpoConfig = {
     './plugins/withoutUnusedPermissions.ts',
     './plugins/withDataExtractionRules.ts',
     './plugins/withExactAlarmPermissions.ts',
-    ['./plugins/withAndroidAccentColour.ts', { light: BRAND_COLOUR, dark: '#9DAAFF' }],
+    ['./plugins/withAndroidAccentColour.ts', { light: BRAND_COLOUR, dark: '#9CA9FF' }],
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
