@@ -32,17 +32,17 @@ module.exports = defineConfig([
         {
           zones: [
             { target: ['./src', './index.ts'], from: ['./dev', './test', './server'] },
-            forbidLayerImports(['domain'], ['services', 'database', 'stores', 'i18n']),
-            forbidLayerImports(['services', 'adapters'], ['database', 'stores']),
+            forbidLayerImports(['domain'], ['services', 'database', 'stores', 'i18n', 'reports']),
+            forbidLayerImports(['services', 'adapters', 'i18n', 'reports'], ['database', 'stores']),
             forbidLayerImports(['database'], ['stores']),
             forbidLayerImports(
-              ['domain', 'services', 'adapters', 'database', 'stores', 'i18n'],
+              ['domain', 'services', 'adapters', 'database', 'stores', 'i18n', 'reports'],
               UI_LAYERS,
             ),
             forbidLayerImports(UI_LAYERS, ['database']),
             forbidLayerImports(['components', 'theme'], ['screens']),
             forbidLayerImports(
-              ['domain', 'services', 'database', 'stores', 'i18n', ...UI_LAYERS],
+              ['domain', 'services', 'database', 'stores', 'i18n', 'reports', ...UI_LAYERS],
               ['adapters'],
             ),
           ],

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { ConfirmationDialog } from '../services/DialogService';
 import { useServices } from './ServicesContext';
 
-export type MenuItem = { label: string; isDestructive?: boolean; onSelect: () => void };
+type MenuItem = { label: string; isDestructive?: boolean; onSelect: () => void };
 
 type Dialogs = {
   showMessage: (title: string, message?: string) => Promise<void>;

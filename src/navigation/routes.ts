@@ -6,7 +6,7 @@ import type {
 import type { ProFeature } from '../domain/entitlement/tierRules';
 import type { RunMode } from '../domain/run/Run';
 
-export type UpgradeReason = ProFeature | 'talkLimit' | 'sectionLimit' | 'historyLimit';
+type UpgradeReason = ProFeature | 'talkLimit' | 'sectionLimit' | 'historyLimit';
 
 export type RouteParams = {
   Home: undefined;

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { openDatabase } from '../../src/database/openDatabase';
 import { TalkRepository } from '../../src/database/TalkRepository';
 import { DEFAULT_ZONES } from '../../src/domain/talk/defaultZones';
@@ -50,14 +50,6 @@ async function loadStoredTalk(services) {
   const database = await openDatabase(services.sqlDriver);
   const [talk] = await new TalkRepository(database).loadTalks();
   return talk;
-}
-
-/** Sends the event of a Back gesture that the native stack has held back for confirmation. */
-async function requestPreventedBack() {
-  const topScreen = screen.UNSAFE_root.findAllByType('RNSScreen').at(-1);
-  await act(async () =>
-    topScreen.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }),
-  );
 }
 
 describe('editing', () => {
@@ -207,7 +199,7 @@ describe('invalid text', () => {
     const services = await openEditor(THREE_SECTION_TALK);
     await enterText('Target', 'soon');
 
-    await requestPreventedBack();
+    await navigateBack();
     await pressDialogButton(services, 'Cancel');
 
     expect(screen.getByLabelText('Target')).toHaveDisplayValue('soon');
@@ -218,7 +210,7 @@ describe('invalid text', () => {
     await enterText('Title', 'T');
     await enterText('Title', '');
 
-    await requestPreventedBack();
+    await navigateBack();
     await pressDialogButton(services, 'Discard');
 
     expect(screen.getByRole('button', { name: /^Test talk/ })).toBeVisible();

@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { openDatabase } from '../../src/database/openDatabase';
 import { TalkRepository } from '../../src/database/TalkRepository';
 import { renderApp } from '../support/renderApp';
@@ -26,16 +25,6 @@ async function openPreview(text) {
   await pressButton('Preview');
   await waitForTapsToBeAccepted();
   return services;
-}
-
-/** While a screen prevents its removal, the native header reports Back without dismissing it. */
-async function pressHeaderBack() {
-  const { props } = screen.UNSAFE_root.findAllByType('RNSScreen').at(-1);
-  const onBack = Platform.select({
-    ios: props.onNativeDismissCancelled,
-    android: props.onHeaderBackButtonClicked,
-  });
-  await act(async () => onBack({ nativeEvent: { dismissCount: 1 } }));
 }
 
 async function loadStoredTalks(services) {
@@ -136,7 +125,7 @@ describe('Back', () => {
   test('returns from the preview to the pasted text', async () => {
     await openPreview(OUTLINE);
 
-    await pressHeaderBack();
+    await navigateBack();
 
     expect(screen.getByLabelText('Paste your outline')).toHaveDisplayValue(OUTLINE);
   });
@@ -145,7 +134,7 @@ describe('Back', () => {
     const services = await openImport();
     await enterText('Paste your outline', OUTLINE);
 
-    await pressHeaderBack();
+    await navigateBack();
     await pressDialogButton(services, 'Cancel');
 
     expect(screen.getByLabelText('Paste your outline')).toHaveDisplayValue(OUTLINE);
@@ -155,7 +144,7 @@ describe('Back', () => {
     const services = await openImport();
     await enterText('Paste your outline', OUTLINE);
 
-    await pressHeaderBack();
+    await navigateBack();
     await pressDialogButton(services, 'Discard');
 
     expect(screen.queryByLabelText('Paste your outline')).toBeNull();

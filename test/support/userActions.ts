@@ -34,10 +34,12 @@ export async function pressDialogButton(services, label) {
   await advanceTime(0);
 }
 
-/** Dismisses the top screen natively, as the back swipe and the header's back button do. */
+/** Sends the native back event to the top screen, which may prevent its removal. */
 export async function navigateBack() {
-  const topScreen = screen.UNSAFE_root.findAllByType('RNSScreen').at(-1);
-  await act(async () => topScreen.props.onDismissed({ nativeEvent: { dismissCount: 1 } }));
+  const topScreen = screen.UNSAFE_root.findAll(({ props }) => props.onHeaderBackButtonClicked).at(
+    -1,
+  );
+  await act(async () => topScreen.props.onHeaderBackButtonClicked());
   await advanceTime(0);
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -11,7 +11,7 @@ import { useTierGate } from '../../navigation/useTierGate';
 
 const BLANK_TALK_TARGET_SEC = 600;
 
-export function NewTalkButtons(): ReactElement {
+export const NewTalkButtons = memo(function NewTalkButtons(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const createTalk = useCreateTalk();
@@ -47,4 +47,4 @@ export function NewTalkButtons(): ReactElement {
       <Button label={t('home.newTalk')} onPress={createBlankTalk} />
     </>
   );
-}
+});

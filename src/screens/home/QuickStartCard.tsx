@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -13,7 +13,7 @@ import { SPACING } from '../../theme/metrics';
 
 const ONE_TAP_MINUTES = [5, 10, 20];
 
-export function QuickStartCard(): ReactElement {
+export const QuickStartCard = memo(function QuickStartCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const launchRun = useLaunchRun();
@@ -45,7 +45,7 @@ export function QuickStartCard(): ReactElement {
       </ButtonRow>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: SPACING.xs },
