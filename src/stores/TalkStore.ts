@@ -1,4 +1,4 @@
-import { action, computed, makeObservable, observableRef, runInAction } from 'mobx';
+import { action, computed, makeObservable, observableRef } from 'mobx';
 import type { TalkRepository } from '../database/TalkRepository';
 import { canAddTalk, canEditTalk, getActiveTalks } from '../domain/entitlement/tierRules';
 import { copyTalkContent } from '../domain/talk/copyTalkContent';
@@ -25,6 +25,7 @@ export class TalkStore {
       activeTalks: computed,
       archivedTalks: computed,
       canAddTalk: computed,
+      setStoredTalks: action,
       saveTalk: action,
       deleteTalk: action,
     });
@@ -51,10 +52,12 @@ export class TalkStore {
   }
 
   async load(): Promise<void> {
-    const talks = await this.repository.loadTalks();
-    runInAction(() => {
-      this.talks = talks;
-    });
+    this.setStoredTalks(await this.repository.loadTalks());
+  }
+
+  /** Replaces the talks in memory with `talks`, which the database already holds. */
+  setStoredTalks(talks: Talk[]): void {
+    this.talks = talks;
   }
 
   /** Adds a copy of `content` under new ids. Returns `null` if the quota is used up. */

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { runInAction } from 'mobx';
 import { BackupRepository } from '../../database/BackupRepository';
 import type { Database } from '../../database/openDatabase';
 import type { Backup } from '../../domain/backup/Backup';
@@ -160,10 +159,8 @@ export class DataStore {
 
   /** Runs no query: a failed one would leave the old talks on screen, where an edit stores them. */
   private publishReplacedData(talks: Talk[]): void {
-    runInAction(() => {
-      this.stores.talkStore.talks = talks;
-      this.stores.savedRunStore.invalidateResults();
-    });
+    this.stores.talkStore.setStoredTalks(talks);
+    this.stores.savedRunStore.invalidateResults();
   }
 
   private createJsonFile(title: string): ExportFile {
