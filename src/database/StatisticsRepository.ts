@@ -1,6 +1,7 @@
-import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 import { getElement } from '../domain/getElement';
 import { MIN_TARGET_SHARE } from '../domain/results/getRunOutcome';
+import { getTalkAverages, type TalkAverages } from '../domain/results/getTalkAverages';
 import type { RunFilter } from '../domain/results/RunFilter';
 import type {
   RunStatistics,
@@ -8,6 +9,7 @@ import type {
   SectionAverage,
   TrendPoint,
 } from '../domain/results/RunStatistics';
+import type { Talk } from '../domain/talk/Talk';
 import type { Database } from './openDatabase';
 import { createFilterCondition, IS_ENDED, NEWEST_FIRST } from './runConditions';
 import { runs } from './schema';
@@ -27,12 +29,22 @@ export class StatisticsRepository {
   constructor(private readonly database: Database) {}
 
   async loadStatistics(filter: RunFilter): Promise<RunStatistics> {
-    const [totals, trend, sectionAverages] = await Promise.all([
-      this.loadTotals(filter),
-      this.loadTrend(filter),
-      this.loadSectionAverages(filter),
-    ]);
-    return { totals, trend, sectionAverages };
+    const [totals, trend] = await Promise.all([this.loadTotals(filter), this.loadTrend(filter)]);
+    return { totals, trend };
+  }
+
+  /** Covers those of `talks` that have measured times, the most recently updated first. */
+  async loadTalkAverages(filter: RunFilter, talks: readonly Talk[]): Promise<TalkAverages[]> {
+    const selectedTalks = talks
+      .filter(({ id }) => filter.talkId === null || id === filter.talkId)
+      .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
+    const talkAverages = [];
+    // One query per talk takes half the time of one query that also groups by talk.
+    for (const talk of selectedTalks) {
+      const sectionAverages = await this.loadSectionAverages({ ...filter, talkId: talk.id });
+      talkAverages.push(getTalkAverages(talk, sectionAverages));
+    }
+    return talkAverages.filter(({ sections }) => sections.length > 0);
   }
 
   private async loadTotals(filter: RunFilter): Promise<RunTotals> {
@@ -61,14 +73,13 @@ export class StatisticsRepository {
   private async loadSectionAverages(filter: RunFilter): Promise<SectionAverage[]> {
     return this.database
       .select({
-        talkId: sql<string>`${runs.talkId}`,
         sectionId: sql<string>`delta.key`,
         averageDeltaSec: sql<number>`round(avg(delta.value))`,
         runCount: count(),
       })
       .from(runs)
       .crossJoin(sql`json_each(${runs.sectionDeltas}) AS delta`)
-      .where(and(createFilterCondition(filter), IS_ENDED, isNotNull(runs.talkId)))
-      .groupBy(runs.talkId, sql`delta.key`);
+      .where(and(createFilterCondition(filter), IS_ENDED))
+      .groupBy(sql`delta.key`);
   }
 }

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
+import type { TalkAverages } from '../domain/results/getTalkAverages';
 import { getTrendLayout } from '../domain/results/getTrendLayout';
-import type { TalkAverages } from '../domain/results/groupAveragesByTalk';
-import type { RunTotals, TrendPoint } from '../domain/results/RunStatistics';
+import type { RunStatistics, TrendPoint } from '../domain/results/RunStatistics';
 import type { RunSummary } from '../domain/results/RunSummary';
 import type { RunMode } from '../domain/run/Run';
 import { formatDuration } from '../domain/time/formatDuration';
@@ -23,12 +23,10 @@ import {
 export const MAX_REPORT_RUN_COUNT = 500;
 const MAX_REPORT_TALK_COUNT = 10;
 
-type HistoryReport = {
+type HistoryReport = RunStatistics & {
   /** `null` for all talks, and likewise for `mode`. */
   talkTitle: string | null;
   mode: RunMode | null;
-  totals: RunTotals;
-  trend: TrendPoint[];
   talkAverages: TalkAverages[];
   /** The newest `MAX_REPORT_RUN_COUNT` of the `resultCount` results. */
   summaries: RunSummary[];

@@ -227,8 +227,9 @@ describe('rehearsal times', () => {
 describe('Statistics', () => {
   async function openStatistics(tier) {
     const liveRuns = [{ actualSecs: [60, 170, 60] }, { actualSecs: [60, 190, 60] }];
-    await openHistory(buildSeed(tier, [...LONG_DEMO_REHEARSALS, ...liveRuns]));
+    const services = await openHistory(buildSeed(tier, [...LONG_DEMO_REHEARSALS, ...liveRuns]));
     await pressButton('Statistics');
+    return services;
   }
 
   test('leads to the upgrade prompt without Pro', async () => {
@@ -250,6 +251,15 @@ describe('Statistics', () => {
       .getAllByLabelText(/^On time$| over$/)
       .map((text) => text.props.children);
     expect(averages).toEqual(['0:00', '+0:30', '0:00']);
+  });
+
+  test('offers no figures for a talk without runs', async () => {
+    const services = await openStatistics('pro');
+
+    await pressButton('All talks');
+    await pressDialogButton(services, 'Keynote');
+
+    expect(screen.getByText('No statistics yet')).toBeOnTheScreen();
   });
 
   test('describes the trend in text', async () => {

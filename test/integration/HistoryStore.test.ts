@@ -62,7 +62,11 @@ describe('statistics', () => {
       { events: [buildEvent('end', 900_000)] },
     ]);
 
-    expect((await loadStatistics()).sectionAverages).toMatchObject([
+    const [{ sections }] = await loadValue(
+      stores.historyStore.createTalkAveragesQuery(EMPTY_RUN_FILTER),
+    );
+
+    expect(sections).toMatchObject([
       { sectionId: 'a', averageDeltaSec: 20, runCount: 2 },
       { sectionId: 'b', averageDeltaSec: -20, runCount: 1 },
     ]);
@@ -79,6 +83,15 @@ describe('statistics', () => {
 
     expect(trend).toMatchObject([{ deltaSec: 30 }, { deltaSec: 10 }]);
   });
+});
+
+test('a filter reveals no older result without Pro', async () => {
+  await storeRuns([{}, ...Array(3).fill({ talkId: null })], 'free');
+
+  const list = stores.historyStore.createSummaryList('free', { talkId: talk.id, mode: null });
+  await when(() => !list.pendingQuery);
+
+  expect(list.summaries.map(({ id }) => id)).toEqual(['run-3', 'run-2', 'run-1']);
 });
 
 test('the loaded pages of History stay complete after a result is discarded', async () => {

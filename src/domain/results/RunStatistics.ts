@@ -12,7 +12,6 @@ export type TrendPoint = { startedAt: string; deltaSec: number };
 
 /** Covers the section's measured times in ended runs, partial rehearsals included. */
 export type SectionAverage = {
-  talkId: string;
   sectionId: string;
   averageDeltaSec: number;
   runCount: number;
@@ -22,5 +21,4 @@ export type RunStatistics = {
   totals: RunTotals;
   /** The newest runs of `totals`, oldest first. */
   trend: TrendPoint[];
-  sectionAverages: SectionAverage[];
 };

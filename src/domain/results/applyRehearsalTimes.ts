@@ -5,7 +5,7 @@ import type { RunResult } from './getRunResult';
 import { getSectionSamples } from './resultSamples';
 
 /** Why a section's `plannedSec` is not its median. */
-export type RehearsalException = 'unmeasured' | 'fixed' | 'minimum';
+type RehearsalException = 'unmeasured' | 'fixed' | 'minimum';
 
 export type RehearsedSection = { section: Section; exception: RehearsalException | null };
 

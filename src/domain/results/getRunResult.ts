@@ -8,7 +8,7 @@ import { floorToSeconds } from '../time/floorToSeconds';
  * Only `measured` is speaking time that statistics may use. Auto-advance started or ended an
  * `automatic` section. An `interrupted` one was current when the run was abandoned or ended early.
  */
-export type SectionStatus = 'measured' | 'automatic' | 'interrupted' | 'skipped' | 'notReached';
+type SectionStatus = 'measured' | 'automatic' | 'interrupted' | 'skipped' | 'notReached';
 
 export type SectionResult = {
   /** The section as planned at Start. */

@@ -23,7 +23,7 @@ export const coach = {
   },
   sectionOver: {
     finding: '„{{name}}“ dauerte {{actual}} statt {{planned}}.',
-    advice: 'Suche zuerst dort nach etwas zum Kürzen.',
+    advice: 'Wenn du Zeit sparen musst, fang dort an.',
   },
   sectionUnder: {
     finding: '„{{name}}“ dauerte nur {{actual}} statt {{planned}}.',

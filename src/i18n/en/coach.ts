@@ -23,7 +23,7 @@ export const coach = {
   },
   sectionOver: {
     finding: '“{{name}}” took {{actual}} instead of {{planned}}.',
-    advice: 'Look there first for something to trim.',
+    advice: 'If you need to save time, start there.',
   },
   sectionUnder: {
     finding: '“{{name}}” took only {{actual}} instead of {{planned}}.',

@@ -23,7 +23,7 @@ export const coach = {
   },
   sectionOver: {
     finding: '«{{name}}» duró {{actual}} en vez de {{planned}}.',
-    advice: 'Busca ahí primero qué recortar.',
+    advice: 'Si necesitas ganar tiempo, empieza por ahí.',
   },
   sectionUnder: {
     finding: '«{{name}}» duró solo {{actual}} en vez de {{planned}}.',

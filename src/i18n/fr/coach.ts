@@ -23,7 +23,7 @@ export const coach = {
   },
   sectionOver: {
     finding: '« {{name}} » a duré {{actual}} au lieu de {{planned}}.',
-    advice: 'C’est là qu’il faut d’abord chercher quoi raccourcir.',
+    advice: 'Pour gagner du temps, commencez par là.',
   },
   sectionUnder: {
     finding: '« {{name}} » n’a duré que {{actual}} au lieu de {{planned}}.',

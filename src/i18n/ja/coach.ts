@@ -23,7 +23,7 @@ export const coach = {
   },
   sectionOver: {
     finding: '「{{name}}」は{{planned}}のところ{{actual}}かかりました。',
-    advice: 'まずここから削れる内容を探しましょう。',
+    advice: '時間を縮めるなら、まずここから見直しましょう。',
   },
   sectionUnder: {
     finding: '「{{name}}」は{{planned}}のところ{{actual}}で終わりました。',

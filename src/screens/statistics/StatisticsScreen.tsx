@@ -7,7 +7,6 @@ import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { RunFilterControls } from '../../components/RunFilterControls';
 import { StateMessage } from '../../components/StateMessage';
 import { useStores } from '../../components/StoresContext';
-import { groupAveragesByTalk } from '../../domain/results/groupAveragesByTalk';
 import type { RunFilter } from '../../domain/results/RunFilter';
 import type { ScreenProps } from '../../navigation/routes';
 import { useExportButton } from '../../navigation/useExportButton';
@@ -19,12 +18,19 @@ export const StatisticsScreen = observer(function StatisticsScreen({
   route,
 }: ScreenProps<'Statistics'>): ReactElement {
   const { t } = useTranslation();
-  const { historyStore, talkStore } = useStores();
+  const { historyStore } = useStores();
   const [filter, setFilter] = useState<RunFilter>(route.params);
-  const query = useMemo(() => historyStore.createStatisticsQuery(filter), [filter, historyStore]);
-  const statistics = query.value;
-  const talkAverages = groupAveragesByTalk(statistics?.sectionAverages ?? [], talkStore.talks);
-  const isEmpty = statistics?.totals.runCount === 0 && talkAverages.length === 0;
+  const statisticsQuery = useMemo(
+    () => historyStore.createStatisticsQuery(filter),
+    [filter, historyStore],
+  );
+  const averagesQuery = useMemo(
+    () => historyStore.createTalkAveragesQuery(filter),
+    [filter, historyStore],
+  );
+  const statistics = statisticsQuery.value;
+  const talkAverages = averagesQuery.value;
+  const isEmpty = statistics?.totals.runCount === 0 && talkAverages?.length === 0;
   useExportButton(useMemo(() => (isEmpty ? null : { kind: 'history', filter }), [filter, isEmpty]));
 
   return (
@@ -35,11 +41,14 @@ export const StatisticsScreen = observer(function StatisticsScreen({
       beforeItems={
         <>
           <RunFilterControls filter={filter} onChange={setFilter} />
-          {!statistics && <QueryPlaceholder query={query} />}
-          {statistics && !isEmpty && <TotalsCard totals={statistics.totals} />}
+          {!statistics && <QueryPlaceholder query={statisticsQuery} />}
+          {statistics && statistics.totals.runCount > 0 && (
+            <TotalsCard totals={statistics.totals} />
+          )}
           {statistics && statistics.trend.length > 1 && <TrendCard trend={statistics.trend} />}
         </>
       }
+      afterItems={statistics && !talkAverages && <QueryPlaceholder query={averagesQuery} />}
       ListEmptyComponent={
         isEmpty ? (
           <StateMessage

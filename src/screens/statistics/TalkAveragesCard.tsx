@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DeltaRow } from '../../components/DeltaRow';
-import type { TalkAverages } from '../../domain/results/groupAveragesByTalk';
+import type { TalkAverages } from '../../domain/results/getTalkAverages';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
 

@@ -5,6 +5,7 @@ import { hasFeature, TIER_LIMITS, type Tier } from '../../domain/entitlement/tie
 import type { CoachNote } from '../../domain/results/coach/CoachNote';
 import { getBasicCoachNotes } from '../../domain/results/coach/getCoachNotes';
 import { getRunResult, type RunResult } from '../../domain/results/getRunResult';
+import type { TalkAverages } from '../../domain/results/getTalkAverages';
 import { RECENT_RESULT_COUNT } from '../../domain/results/resultSamples';
 import { EMPTY_RUN_FILTER, type RunFilter } from '../../domain/results/RunFilter';
 import type { RunStatistics } from '../../domain/results/RunStatistics';
@@ -56,6 +57,12 @@ export class HistoryStore {
   createStatisticsQuery(filter: RunFilter): AsyncQuery<RunStatistics> {
     return this.stores.savedRunStore.createResultsQuery(() =>
       this.statisticsRepository.loadStatistics(filter),
+    );
+  }
+
+  createTalkAveragesQuery(filter: RunFilter): AsyncQuery<TalkAverages[]> {
+    return this.stores.savedRunStore.createResultsQuery(() =>
+      this.statisticsRepository.loadTalkAverages(filter, this.stores.talkStore.talks),
     );
   }
 

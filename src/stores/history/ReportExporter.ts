@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 import type { HistoryRepository } from '../../database/HistoryRepository';
 import type { StatisticsRepository } from '../../database/StatisticsRepository';
-import { groupAveragesByTalk } from '../../domain/results/groupAveragesByTalk';
 import type { RunFilter } from '../../domain/results/RunFilter';
 import type { Run } from '../../domain/run/Run';
 import { createFileName } from '../../domain/text/createFileName';
@@ -94,17 +93,17 @@ export class ReportExporter {
 
   private async createHistoryHtml(filter: RunFilter): Promise<string> {
     const { localeStore, talkStore } = this.stores;
-    const [{ totals, trend, sectionAverages }, summaries, resultCount] = await Promise.all([
+    const [statistics, talkAverages, summaries, resultCount] = await Promise.all([
       this.statisticsRepository.loadStatistics(filter),
+      this.statisticsRepository.loadTalkAverages(filter, talkStore.talks),
       this.historyRepository.loadSummaries(filter, MAX_REPORT_RUN_COUNT),
       this.historyRepository.countResults(filter),
     ]);
     return renderHistoryReport(localeStore, {
       talkTitle: talkStore.findTalk(filter.talkId)?.title ?? null,
       mode: filter.mode,
-      totals,
-      trend,
-      talkAverages: groupAveragesByTalk(sectionAverages, talkStore.talks),
+      ...statistics,
+      talkAverages,
       summaries,
       resultCount,
     });

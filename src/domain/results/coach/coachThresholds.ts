@@ -6,7 +6,7 @@ const MIN_DEVIATION_SHARE = 0.1;
 const FAR_UNDER_TARGET_SHARE = 0.8;
 const MIN_PATTERN_SHARE = 0.75;
 
-/** Returns the smallest difference from `plannedSec` that counts as off plan. */
+/** Returns the smallest difference from `plannedSec` that counts toward a pattern. */
 export function getMinDeviationSec(plannedSec: number): number {
   return Math.max(MIN_DEVIATION_SEC, Math.round(plannedSec * MIN_DEVIATION_SHARE));
 }

@@ -2,7 +2,7 @@ import { getRunOutcome } from '../getRunOutcome';
 import type { RunResult } from '../getRunResult';
 import { getSpeakerTotals, type SpeakerTotal } from '../getSpeakerTotals';
 import type { CoachNote, SectionNote, TotalNote } from './CoachNote';
-import { getMinDeviationSec, isFarUnderTarget, MIN_DEVIATION_SEC } from './coachThresholds';
+import { isFarUnderTarget, MIN_DEVIATION_SEC } from './coachThresholds';
 
 const MIN_EXCESS_SHARE_PCT = 5;
 
@@ -31,9 +31,8 @@ export function findFurthestSectionNote(result: RunResult): SectionNote | undefi
       const plannedSec = cutToSec ?? section.plannedSec;
       return { section, actualSec, plannedSec, deviationSec: Math.abs(actualSec - plannedSec) };
     })
-    .filter(({ deviationSec, plannedSec }) => deviationSec >= getMinDeviationSec(plannedSec))
     .sort((first, second) => second.deviationSec - first.deviationSec);
-  if (!furthestSection) return undefined;
+  if (!furthestSection || furthestSection.deviationSec < MIN_DEVIATION_SEC) return undefined;
   const { section, actualSec, plannedSec } = furthestSection;
   return {
     kind: actualSec > plannedSec ? 'sectionOver' : 'sectionUnder',
