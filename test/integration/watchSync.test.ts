@@ -186,6 +186,29 @@ describe('talks', () => {
   });
 });
 
+describe('a link change that the system does not report', () => {
+  test('is detected from a received message', async () => {
+    await setUpDevices();
+    await setReachable(false);
+    watch.device = { ...watch.device, isReachable: true };
+
+    watch.core.connect();
+    await advanceTime();
+
+    expect(stores.watchStore.linkState).toBe('connected');
+  });
+
+  test('is detected from an unanswered message', async () => {
+    await setUpDevices();
+    watch.device = { ...watch.device, isReachable: false };
+
+    await startPhoneRun();
+    await advanceTime(2000);
+
+    expect(stores.watchStore.linkState).toBe('unreachable');
+  });
+});
+
 describe('a run started on the phone', () => {
   test('a lost control is resent', async () => {
     await setUpDevices();
@@ -370,11 +393,25 @@ describe('a run started on the watch', () => {
     expect(await loadRun(runId)).toBeNull();
   });
 
+  test('a resent snapshot does not recreate it after a restore', async () => {
+    await setUpDevices();
+    const receiveMessage = jest.spyOn(services.watchTransport, 'receiveMessage');
+    const runId = await startWatchRun();
+    const [watchId, snapshot] = receiveMessage.mock.calls[0];
+    await runWatchCommand('end', 30_000);
+    await Promise.all([stores.dataStore.restoreBackup({ talks: [], runs: [] }), advanceTime(1000)]);
+
+    services.watchTransport.receiveMessage(watchId, snapshot);
+    await advanceTime();
+
+    expect(await loadRun(runId)).toBeNull();
+  });
+
   test('it is refused if it started before a wipe', async () => {
     await setUpDevices();
     await setReachable(false);
     const runId = await startWatchRun();
-    await stores.watchStore.recordWipe();
+    await Promise.all([stores.dataStore.deleteAllData(), advanceTime(1000)]);
 
     await setReachable(true);
 

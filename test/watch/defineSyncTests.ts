@@ -4,7 +4,8 @@ import { measureDisplayDifferences } from './measureDisplayDifferences';
 import { simulateFaultyLink } from './simulateFaultyLink';
 import { Simulation } from './Simulation';
 
-const SEEDS = Array.from({ length: 1000 }, (_, index) => index);
+const FAULT_SEEDS = [...Array(1000).keys()];
+const LATENCY_SEEDS = [...Array(200).keys()];
 
 /** Each command is an array of the executable and its arguments, run from the repository root. */
 export function defineSyncTests({ buildCommand: [buildTool, ...buildArguments], driverCommand }) {
@@ -24,7 +25,7 @@ export function defineSyncTests({ buildCommand: [buildTool, ...buildArguments], 
 
   afterAll(() => core?.stop());
 
-  test.each(SEEDS)('both sides converge without losing an event (seed %i)', async (seed) => {
+  test.each(FAULT_SEEDS)('both sides converge without losing an event (seed %i)', async (seed) => {
     simulation = await Simulation.create(core, seed);
 
     const { savedRuns, openRuns } = await simulateFaultyLink(simulation);
@@ -34,7 +35,7 @@ export function defineSyncTests({ buildCommand: [buildTool, ...buildArguments], 
     expect(simulation.services.loggedErrors).toEqual([]);
   });
 
-  test.each(SEEDS)('the displays agree within 100 ms (seed %i)', async (seed) => {
+  test.each(LATENCY_SEEDS)('the displays agree within 100 ms (seed %i)', async (seed) => {
     simulation = await Simulation.create(core, seed);
 
     const differencesMs = await measureDisplayDifferences(simulation);

@@ -60,8 +60,11 @@ export class WatchLink {
   processInbox(): void {
     const { logError, watchTransport } = this.services;
     this.suspendInboxDuring(async () => {
+      const entries = await watchTransport.readInbox();
+      // Android may report no change when a watch moves between Wi-Fi and Bluetooth.
+      if (entries.some(({ watchId }) => !this.isReachable(watchId))) await this.refreshDevices();
       const handledIds: string[] = [];
-      for (const entry of await watchTransport.readInbox()) {
+      for (const entry of entries) {
         try {
           await this.processEntry(entry);
           handledIds.push(entry.id);

@@ -167,6 +167,7 @@ export class WatchPublisher {
     this.retryTimeout = setTimeout(() => {
       this.getRetryWatches().forEach((watch) => this.sendState(watch));
       this.scheduleRetry(retryIndex + 1);
+      void this.link.refreshDevices();
     }, delayMs);
   }
 }
