@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RunResult } from '../domain/results/getRunResult';
+import { isBelowMinTargetShare } from '../domain/results/getRunOutcome';
+import type { ResultTotals } from '../domain/results/getRunResult';
+import { formatDuration } from '../domain/time/formatDuration';
 import { Badge } from './Badge';
 import { DeltaBadge } from './DeltaBadge';
 
-type ResultBadgeProps = { result: Pick<RunResult, 'state' | 'durationSec' | 'targetSec'> };
-
-export function ResultBadge({ result }: ResultBadgeProps): ReactElement {
+export function ResultBadge({ result }: { result: ResultTotals }): ReactElement {
   const { t } = useTranslation();
-  return result.state === 'abandoned' ? (
-    <Badge label={t('results.outcomes.abandoned')} />
-  ) : (
-    <DeltaBadge deltaSec={result.durationSec - result.targetSec} />
-  );
+  const deltaSec = result.durationSec - result.targetSec;
+  if (result.state === 'abandoned') return <Badge label={t('results.outcomes.abandoned')} />;
+  if (isBelowMinTargetShare(result)) {
+    return <Badge label={t('results.endedEarlyBy', { duration: formatDuration(-deltaSec) })} />;
+  }
+  return <DeltaBadge deltaSec={deltaSec} />;
 }

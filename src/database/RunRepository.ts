@@ -1,7 +1,10 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+import type { ResultTotals } from '../domain/results/getRunResult';
 import type { StoredRun } from '../domain/run/RunAnchor';
 import { createRunRow } from './createRunRow';
 import type { Database } from './openDatabase';
+import { IS_ENDED, NEWEST_FIRST } from './runConditions';
 import { runs, talks } from './schema';
 
 /** The selection that yields a `Run`. */
@@ -44,18 +47,21 @@ export class RunRepository {
       .orderBy(desc(runs.startedAt));
   }
 
-  /** Returns, by talk id, the `deltaSec` of the newest ended run of the whole talk. */
-  async loadLatestDeltas(): Promise<Map<string, number | null>> {
-    const latestDelta = this.database
-      .select({ deltaSec: sql`${runs.durationSec} - ${runs.targetSec}` })
+  /** Returns, by talk id, the newest ended run of the whole talk. */
+  async loadLatestResults(): Promise<Map<string, ResultTotals>> {
+    const latestRunId = this.database
+      .select({ id: runs.id })
       .from(runs)
-      .where(and(eq(runs.talkId, talks.id), eq(runs.state, 'ended'), eq(runs.isPartial, false)))
-      .orderBy(desc(runs.startedAt))
+      .where(and(eq(runs.talkId, talks.id), IS_ENDED, eq(runs.isPartial, false)))
+      .orderBy(...NEWEST_FIRST)
       .limit(1);
+    const latestRuns = alias(runs, 'latest_runs');
+    const { state, durationSec, targetSec } = latestRuns;
     const rows = await this.database
-      .select({ talkId: talks.id, deltaSec: sql<number | null>`${latestDelta}` })
-      .from(talks);
-    return new Map(rows.map((row) => [row.talkId, row.deltaSec]));
+      .select({ talkId: talks.id, result: { state, durationSec, targetSec } })
+      .from(talks)
+      .innerJoin(latestRuns, eq(latestRuns.id, latestRunId));
+    return new Map(rows.map((row) => [row.talkId, row.result]));
   }
 
   async saveRun({ run, anchor }: StoredRun): Promise<void> {

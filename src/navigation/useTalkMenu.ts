@@ -16,7 +16,7 @@ export function useTalkMenu(): (talk: Talk) => void {
   const { showConfirmation, showMenu } = useDialogs();
   const { ensureTalkQuota } = useTierGate();
   const { shareTalk } = useTalkFiles();
-  const { talkStore } = useStores();
+  const { entitlementStore, talkStore } = useStores();
 
   function duplicateTalk(talk: Talk): void {
     const title = t('home.talkMenu.copyTitle', { title: talk.title });
@@ -39,6 +39,10 @@ export function useTalkMenu(): (talk: Talk) => void {
 
   return function showTalkMenu(talk) {
     const talkId = talk.id;
+    const historyItem = {
+      label: t('common.screenTitles.History'),
+      onSelect: () => navigation.navigate('History', { talkId }),
+    };
     showMenu(talk.title, [
       {
         label: t('common.goLive'),
@@ -48,10 +52,7 @@ export function useTalkMenu(): (talk: Talk) => void {
         label: t('common.rehearse'),
         onSelect: () => navigation.navigate('Preflight', { talkId, mode: 'practice' }),
       },
-      {
-        label: t('common.screenTitles.History'),
-        onSelect: () => navigation.navigate('History', { talkId }),
-      },
+      ...(entitlementStore.hasFeature('statistics') ? [historyItem] : []),
       { label: t('home.talkMenu.share'), onSelect: () => shareTalk(talk) },
       { label: t('home.talkMenu.duplicate'), onSelect: () => duplicateTalk(talk) },
       {

@@ -1,5 +1,6 @@
 import { createAtom } from 'mobx';
 import type { RunRepository } from '../database/RunRepository';
+import type { ResultTotals } from '../domain/results/getRunResult';
 import type { StoredRun } from '../domain/run/RunAnchor';
 import type { Services } from '../services/Services';
 import { AsyncQuery } from './AsyncQuery';
@@ -7,8 +8,8 @@ import type { WriteQueue } from './WriteQueue';
 
 /** Reads and writes single runs. A read returns a change whose write is still pending. */
 export class SavedRunStore {
-  /** The `deltaSec` of each talk's newest result, by talk id. */
-  readonly latestDeltas: AsyncQuery<Map<string, number | null>>;
+  /** Each talk's newest result, by talk id. */
+  readonly latestResults: AsyncQuery<Map<string, ResultTotals>>;
 
   private readonly resultsAtom = createAtom('results');
   /** `null` marks a pending deletion. */
@@ -19,7 +20,7 @@ export class SavedRunStore {
     private readonly writeQueue: WriteQueue,
     private readonly logError: Services['logError'],
   ) {
-    this.latestDeltas = this.createResultsQuery(() => repository.loadLatestDeltas());
+    this.latestResults = this.createResultsQuery(() => repository.loadLatestResults());
   }
 
   /** Returns a query that reloads whenever stored results change. */

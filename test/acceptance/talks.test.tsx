@@ -201,7 +201,7 @@ describe('quick start', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter 1 to 180 minutes.');
   });
 
-  test('can be saved as a talk', async () => {
+  test('can be saved as a talk that keeps its result', async () => {
     await renderApp();
     await pressButton('Start 5 min');
     await advanceTime(60_000);
@@ -212,5 +212,6 @@ describe('quick start', () => {
     await navigateBack();
 
     expect(screen.getByText('1 of 2 talks')).toBeOnTheScreen();
+    expect(screen.getByText('Ended 4:00 early')).toBeOnTheScreen();
   });
 });

@@ -32,6 +32,8 @@ export type RunResult = Pick<Run, 'mode' | 'isPartial'> & {
   sections: SectionResult[];
 };
 
+export type ResultTotals = Pick<RunResult, 'state' | 'durationSec' | 'targetSec'>;
+
 function getSectionStatus(progress: RunProgress, index: number): SectionStatus {
   const mark = progress.marks[index];
   if (!mark) return 'notReached';

@@ -45,4 +45,5 @@ export const results = {
     watch: 'Dieser Durchlauf wurde auf der Uhr gestartet.',
     failedChecks: 'Im Startcheck fehlgeschlagen: {{checks}}',
   },
+  endedEarlyBy: '{{duration}} früher beendet',
 };

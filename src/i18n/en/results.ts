@@ -45,4 +45,5 @@ export const results = {
     watch: 'This run was started on the watch.',
     failedChecks: 'Failed in Preflight: {{checks}}',
   },
+  endedEarlyBy: 'Ended {{duration}} early',
 } as const;

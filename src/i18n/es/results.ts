@@ -45,4 +45,5 @@ export const results = {
     watch: 'Esta sesión se inició en el reloj.',
     failedChecks: 'Falló en la comprobación: {{checks}}',
   },
+  endedEarlyBy: 'Terminó {{duration}} antes',
 };

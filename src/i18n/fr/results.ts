@@ -45,4 +45,5 @@ export const results = {
     watch: 'Cette séance a été lancée sur la montre.',
     failedChecks: 'Échec à la vérification : {{checks}}',
   },
+  endedEarlyBy: 'Arrêt {{duration}} avant la fin',
 };

@@ -45,4 +45,5 @@ export const results = {
     watch: 'この計測はウォッチで開始されました。',
     failedChecks: '開始前チェックで失敗：{{checks}}',
   },
+  endedEarlyBy: '{{duration}} 早く終了',
 };

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { DeltaBadge } from '../../components/DeltaBadge';
 import { IconButton } from '../../components/IconButton';
+import { ResultBadge } from '../../components/ResultBadge';
 import { SectionTimeline } from '../../components/SectionTimeline';
 import { SplitRow } from '../../components/SplitRow';
 import { useStores } from '../../components/StoresContext';
@@ -23,8 +23,8 @@ export const TalkCard = observer(function TalkCard({ talk }: { talk: Talk }): Re
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showTalkMenu = useTalkMenu();
-  const latestDeltas = useStores().savedRunStore.latestDeltas.value;
-  const deltaSec = latestDeltas?.get(talk.id) ?? null;
+  const latestResults = useStores().savedRunStore.latestResults.value;
+  const result = latestResults?.get(talk.id);
   return (
     <View>
       <Touchable onPress={() => navigation.navigate('TalkEditor', { talkId: talk.id })}>
@@ -41,8 +41,8 @@ export const TalkCard = observer(function TalkCard({ talk }: { talk: Talk }): Re
                   t('common.speakerCount', { count: talk.speakers.length }),
               ])}
             </AppText>
-            {deltaSec !== null && <DeltaBadge deltaSec={deltaSec} />}
-            {deltaSec === null && latestDeltas && <Badge label={t('home.notRehearsed')} />}
+            {result && <ResultBadge result={result} />}
+            {!result && latestResults && <Badge label={t('home.notRehearsed')} />}
           </SplitRow>
         </Card>
       </Touchable>

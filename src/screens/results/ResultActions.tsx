@@ -19,6 +19,11 @@ export const ResultActions = observer(function ResultActions({ run }: { run: Run
   const { runStore, talkStore } = useStores();
   const talk = talkStore.findTalk(run.talkId);
 
+  function saveAsTalk(): void {
+    const newTalk = createTalk(convertPlanToTalk(run.plan));
+    if (newTalk) runStore.assignRunToTalk(run, newTalk.id);
+  }
+
   async function discardResult(): Promise<void> {
     const isConfirmed = await showConfirmation({
       title: t('results.discard.title'),
@@ -41,11 +46,7 @@ export const ResultActions = observer(function ResultActions({ run }: { run: Run
           }
         />
       ) : (
-        <ListRow
-          variant="action"
-          label={t('results.saveAsTalk')}
-          onPress={() => createTalk(convertPlanToTalk(run.plan))}
-        />
+        <ListRow variant="action" label={t('results.saveAsTalk')} onPress={saveAsTalk} />
       )}
       <ListRow
         variant="destructive"

@@ -106,6 +106,12 @@ export class RunStore {
     if (!this.unfinishedSession) this.currentRun = null;
   }
 
+  /** Makes a finished `run` a result of `talkId`. */
+  assignRunToTalk(run: Run, talkId: string): void {
+    if (this.session?.run.id === run.id) this.session.updateRun({ talkId });
+    else this.savedRunStore.saveRun({ run: { ...run, talkId }, anchor: null });
+  }
+
   discardRun(runId: string): void {
     if (this.session?.run.id === runId) this.currentRun = null;
     this.savedRunStore.deleteRun(runId);
