@@ -20,6 +20,6 @@ export type Heading = {
 export type HeadingBlock = {
   heading: Heading;
   bodyLines: OutlineLine[];
-  /** The time in the heading, or else the time in `bodyLines`. */
+  /** The time in the heading, or else a time that is given for it in another line. */
   time: TimeNotation | null;
 };

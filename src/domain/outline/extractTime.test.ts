@@ -18,6 +18,8 @@ test.each([
   'Demo (about 3 minutes)',
   'Demo (ca. 3 Min.)',
   'Demo (live, 3 min)',
+  'Demo (3+ min)',
+  'Demo (host (remote), 3 min)',
   'Demo (allow 3 min with questions)',
   'Demo (3 min, 8 minutes total)',
   'Demo (Speaker 1 – 3 min)',
@@ -28,6 +30,7 @@ test.each([
 test.each([
   'Demo - 3 min',
   'Demo—3 min',
+  'Demo - 3M',
   'Demo: ~3 min',
   'Demo | 3 min',
   'Demo ..... 3 min',
@@ -36,6 +39,17 @@ test.each([
   '⏱️ 3 min · Demo',
 ])('reads the separated time in %s', (text) => {
   expect(extractTime(text)).toEqual({ name: 'Demo', time: { lengthSec: 180 } });
+});
+
+test.each(['2:45+ Demo', '2:45–end Demo', '~12:00-ish - Demo', '0-5 min Demo', '5 to 9 min. Demo'])(
+  'removes the whole leading position from %s',
+  (text) => {
+    expect(extractTime(text).name).toBe('Demo');
+  },
+);
+
+test('reads a long pause as a break, not as a stage direction', () => {
+  expect(extractTime('[Pause - 10 min]')).toEqual({ name: 'Pause', time: { lengthSec: 600 } });
 });
 
 test('keeps one separator when the time stands between two', () => {
@@ -72,7 +86,6 @@ test.each([
   'Poll (at 2:30)',
   'Seed round ($2M)',
   'Reach (3M users)',
-  'Market: 50M',
   'The web (1990s)',
   '[Pause - 2 sec]',
 ])('finds no time in %s', (text) => {

@@ -1,5 +1,6 @@
 import { extractTime } from './extractTime';
 import { getLineText, LIST_LINE, NUMBERED_LINE, TABLE_LINE } from './getLineText';
+import { groupByKey } from './groupByKey';
 import { type Heading, MAX_MARKDOWN_LEVEL } from './Heading';
 import type { OutlineLine } from './readOutlineLines';
 import { TIME } from './timePatterns';
@@ -19,39 +20,60 @@ const TRAILING_TIME = new RegExp(
   'i',
 );
 
-type IndexedLine = { lineIndex: number; markdown: string; hasPossibleTime: boolean };
+type CandidateLine = {
+  lineIndex: number;
+  markdown: string;
+  hasPossibleTime: boolean;
+  level: number;
+  /** Equal for the items of one list. */
+  listId: number;
+};
 
-/** Returns the unindented lines that count as headings in an outline without timed headings. */
-export function findLineHeadings(lines: readonly OutlineLine[], headingCount: number): Heading[] {
+type LineHeadings = {
+  /** Every unindented line that has a time. */
+  timedLines: Heading[];
+  /** The lines that count as headings in an outline without timed headings. */
+  lineHeadings: Heading[];
+};
+
+export function findLineHeadings(
+  lines: readonly OutlineLine[],
+  markdownHeadingCount: number,
+): LineHeadings {
   const candidateLines = getCandidateLines(lines);
-  let timedHeadings = findTimedLines(candidateLines);
-  if (timedHeadings.length < MIN_TIMED_LINE_COUNT && headingCount <= 1) {
-    const untimedLines = candidateLines.filter(
-      (line) => !timedHeadings.some((heading) => heading.lineIndex === line.lineIndex),
-    );
-    timedHeadings = timedHeadings.concat(findTimedLines(bracketTrailingTimes(untimedLines)));
+  const timedLines = findTimedLines(candidateLines);
+  let sectionLines = timedLines.filter(startsSection);
+  if (sectionLines.length < MIN_TIMED_LINE_COUNT && markdownHeadingCount <= 1) {
+    const noteLines = bracketTrailingTimes(excludeLines(candidateLines, timedLines));
+    sectionLines = sectionLines.concat(findTimedLines(noteLines).filter(startsSection));
   }
-  if (timedHeadings.length >= MIN_TIMED_LINE_COUNT) {
-    return timedHeadings.concat(findUntimedListItems(candidateLines, timedHeadings));
+
+  const hasMarkdownHeadings = markdownHeadingCount > 0;
+  if (sectionLines.length < MIN_TIMED_LINE_COUNT) {
+    const lineHeadings = hasMarkdownHeadings ? [] : findNumberedLines(candidateLines);
+    return { timedLines, lineHeadings };
   }
-  return headingCount > 0 ? [] : findNumberedLines(candidateLines);
+  const untimedItems = findUntimedListItems(candidateLines, sectionLines, hasMarkdownHeadings);
+  return { timedLines, lineHeadings: mergeSparseLevels(sectionLines).concat(untimedItems) };
 }
 
-/** Returns the unindented lines other than labels. A heading, which ends a list, becomes `''`. */
-function getCandidateLines(lines: readonly OutlineLine[]): IndexedLine[] {
-  const indentWidths = lines.map((line) =>
-    line.kind === 'text' ? getIndentWidth(line.markdown) : Infinity,
-  );
+/** Returns the unindented text lines other than labels. */
+function getCandidateLines(lines: readonly OutlineLine[]): CandidateLine[] {
   // All text under a title can be indented, and one stray space is not an indent.
-  const maxIndentWidth = indentWidths.reduce((min, width) => Math.min(min, width), Infinity) + 1;
-  const candidateLines: IndexedLine[] = [];
+  const minIndentWidth = lines.reduce(
+    (min, { kind, markdown }) =>
+      min > 0 && kind === 'text' ? Math.min(min, getIndentWidth(markdown)) : min,
+    Infinity,
+  );
+  const candidateLines: CandidateLine[] = [];
+  let listId = 0;
   lines.forEach(({ kind, markdown, hasPossibleTime, label }, lineIndex) => {
-    if (kind === 'heading') {
-      candidateLines.push({ lineIndex, markdown: '', hasPossibleTime: false });
-    }
+    if (kind === 'heading') listId += 1;
     if (kind !== 'text' || label?.isAtLineStart) return;
-    if ((indentWidths[lineIndex] ?? 0) > maxIndentWidth) return;
-    candidateLines.push({ lineIndex, markdown, hasPossibleTime });
+    if (getIndentWidth(markdown) > minIndentWidth + 1) return;
+    const level = getLineLevel(markdown);
+    if (level !== LIST_ITEM_LEVEL) listId += 1;
+    candidateLines.push({ lineIndex, markdown, hasPossibleTime, level, listId });
   });
   return candidateLines;
 }
@@ -61,15 +83,25 @@ function getIndentWidth(line: string): number {
   return (line.length - line.trimStart().length) * characterWidth;
 }
 
-function findTimedLines(lines: readonly IndexedLine[]): Heading[] {
+function getLineLevel(markdown: string): number {
+  if (LIST_LINE.test(markdown)) return LIST_ITEM_LEVEL;
+  return TABLE_LINE.test(markdown) ? TABLE_ROW_LEVEL : PLAIN_LINE_LEVEL;
+}
+
+function findTimedLines(lines: readonly CandidateLine[]): Heading[] {
   return lines
     .filter((line) => line.hasPossibleTime)
-    .map((line) => createHeading(line, getLineLevel(line.markdown)))
-    .filter(startsTimedSection);
+    .map(createHeading)
+    .filter((heading) => heading.time);
+}
+
+/** A position alone on a line starts a section; a length alone is a stage direction. */
+function startsSection({ name, time }: Heading): boolean {
+  return name !== '' || time?.lengthSec === undefined || time.span !== undefined;
 }
 
 /** Plain notes often omit the separator: `Intro 2 min`. `Set up in 2 min` does not qualify. */
-function bracketTrailingTimes(lines: readonly IndexedLine[]): IndexedLine[] {
+function bracketTrailingTimes(lines: readonly CandidateLine[]): CandidateLine[] {
   return lines
     .filter(
       ({ markdown }) => markdown.length <= MAX_NOTE_LINE_LENGTH && TRAILING_TIME.test(markdown),
@@ -77,56 +109,55 @@ function bracketTrailingTimes(lines: readonly IndexedLine[]): IndexedLine[] {
     .map((line) => ({ ...line, markdown: line.markdown.replace(TRAILING_TIME, ' ($1)') }));
 }
 
-/** A position alone on a line starts a section; a length alone is a stage direction. */
-function startsTimedSection({ name, time }: Heading): boolean {
-  return time !== null && (name !== '' || time.lengthSec === undefined || time.span !== undefined);
+/** When no kind of line is frequent enough to be the outline by itself, all kinds form one. */
+function mergeSparseLevels(headings: Heading[]): Heading[] {
+  const hasCompleteLevel = [PLAIN_LINE_LEVEL, LIST_ITEM_LEVEL, TABLE_ROW_LEVEL].some(
+    (level) => headings.filter((heading) => heading.level === level).length >= MIN_TIMED_LINE_COUNT,
+  );
+  if (hasCompleteLevel) return headings;
+  return headings.map((heading) => ({ ...heading, level: LIST_ITEM_LEVEL }));
 }
 
-function getLineLevel(markdown: string): number {
-  if (LIST_LINE.test(markdown)) return LIST_ITEM_LEVEL;
-  return TABLE_LINE.test(markdown) ? TABLE_ROW_LEVEL : PLAIN_LINE_LEVEL;
-}
-
-/** Returns the remaining items of each list that has a timed item, so the preview offers them. */
+/**
+ * Returns the remaining items of each list that has a timed item, so the preview offers them.
+ * In a text without Markdown headings, a numbered item is a section like the timed ones.
+ */
 function findUntimedListItems(
-  lines: readonly IndexedLine[],
+  lines: readonly CandidateLine[],
   timedHeadings: readonly Heading[],
+  hasMarkdownHeadings: boolean,
 ): Heading[] {
-  if (!timedHeadings.some((heading) => heading.level === LIST_ITEM_LEVEL)) return [];
+  const listItems = lines.filter((line) => line.level === LIST_ITEM_LEVEL);
+  if (listItems.length === 0) return [];
   const timedLineIndexes = new Set(timedHeadings.map((heading) => heading.lineIndex));
-  const isTimed = (line: IndexedLine): boolean => timedLineIndexes.has(line.lineIndex);
-  return groupListItems(lines)
+  const isTimed = (line: CandidateLine): boolean => timedLineIndexes.has(line.lineIndex);
+  return [...groupByKey(listItems, (item) => item.listId).values()]
     .filter((items) => items.some(isTimed))
     .flatMap((items) => items.filter((item) => !isTimed(item)))
-    .map((item) => createHeading(item, UNTIMED_LIST_ITEM_LEVEL))
+    .map((item) => {
+      const isSection = !hasMarkdownHeadings && NUMBERED_LINE.test(item.markdown);
+      return createHeading(isSection ? item : { ...item, level: UNTIMED_LIST_ITEM_LEVEL });
+    })
     .filter((heading) => heading.text !== '');
 }
 
-function groupListItems(lines: readonly IndexedLine[]): IndexedLine[][] {
-  const lists: IndexedLine[][] = [];
-  let currentList: IndexedLine[] | null = null;
-  for (const line of lines) {
-    if (!LIST_LINE.test(line.markdown)) {
-      currentList = null;
-    } else if (currentList) {
-      currentList.push(line);
-    } else {
-      currentList = [line];
-      lists.push(currentList);
-    }
-  }
-  return lists;
-}
-
-function findNumberedLines(lines: readonly IndexedLine[]): Heading[] {
+function findNumberedLines(lines: readonly CandidateLine[]): Heading[] {
   const headings = lines
     .filter(({ markdown }) => NUMBERED_LINE.test(markdown))
-    .map((line) => createHeading(line, LIST_ITEM_LEVEL))
+    .map(createHeading)
     .filter((heading) => heading.text !== '');
   return headings.length >= MIN_NUMBERED_LINE_COUNT ? headings : [];
 }
 
-function createHeading({ lineIndex, markdown }: IndexedLine, level: number): Heading {
+function excludeLines(
+  lines: readonly CandidateLine[],
+  headings: readonly Heading[],
+): CandidateLine[] {
+  const excludedIndexes = new Set(headings.map((heading) => heading.lineIndex));
+  return lines.filter((line) => !excludedIndexes.has(line.lineIndex));
+}
+
+function createHeading({ lineIndex, level, markdown }: CandidateLine): Heading {
   const text = getLineText(markdown);
   const { name, time } = extractTime(text);
   return { lineIndex, level, text, name, time };

@@ -1,5 +1,4 @@
 import { NUMBER } from '../time/durationPatterns';
-import { isMillions } from './isMillions';
 import { parseTimeNotation } from './parseTimeNotation';
 import type { TimeMatch } from './removeTimes';
 import {
@@ -29,21 +28,35 @@ const SEPARATED_TIME = new RegExp(
 
 const ANY_CLOCK = new RegExp(`(?=\\d)${CLOCK}`, 'i');
 
+/** `2:45+`, `2:45–end`, `12:00-ish`. */
+const OPEN_END = String.raw`(?:\+|[-–](?:ish|ende?|fin)${WORD_END})`;
+
 /** A clock value at the start, or a span anywhere, is a time without a separator. */
 const UNSEPARATED_CLOCK = new RegExp(
-  `(?:^(?:${SEPARATOR})?(?=(?:${NUMBER}${RANGE_SEPARATOR})?${CLOCK}${WORD_END})|(?=\\d)${WORD_START}(?=${CLOCK}${RANGE_SEPARATOR}${CLOCK}))(${TIME})(${SEPARATOR})?`,
+  `(?:^(?:${SEPARATOR})?(?=(?:${NUMBER}${RANGE_SEPARATOR})?${CLOCK}${WORD_END})|(?=\\d)${WORD_START}(?=${CLOCK}${RANGE_SEPARATOR}${CLOCK}))(${TIME})${OPEN_END}?(${SEPARATOR})?`,
+  'i',
+);
+
+/** So is a range with an abbreviated unit at the start, unlike `2-3 minute talks`. */
+const LEADING_RANGE = new RegExp(
+  String.raw`^(${NUMBER}${RANGE_SEPARATOR}${NUMBER} ?(?:min|sec)s?\.?) `,
   'i',
 );
 
 /** Finds a time outside brackets: `Demo - 3 min`, `3 min: Demo`, `0:00–0:20 Hook`. */
 export function findSeparatedTime(text: string): TimeMatch | null {
-  const separatedMatch = SEPARATED_TIME.exec(text);
+  const separatedMatch = SEPARATED_TIME.exec(text) ?? LEADING_RANGE.exec(text);
   const clockMatch = ANY_CLOCK.test(text) ? UNSEPARATED_CLOCK.exec(text) : null;
-  // In `0:00 - 0:20 Hook` the dash also qualifies as a separator, so the longer time is used.
-  const isClockLonger = (clockMatch?.[1]?.length ?? 0) > (separatedMatch?.[1]?.length ?? 0);
-  const match = isClockLonger ? clockMatch : separatedMatch;
-  if (!match?.[1] || isMillions(match[1], text)) return null;
+  // In `0:00 - 0:20 Hook` the dash also qualifies as a separator, so the later end decides.
+  const match =
+    clockMatch && getEndIndex(clockMatch) > getEndIndex(separatedMatch)
+      ? clockMatch
+      : separatedMatch;
+  if (!match?.[1]) return null;
   const time = parseTimeNotation(match[1]);
-  const end = match.index + match[0].length;
-  return time && { time, start: match.index, end, replacement: match[2] ?? '' };
+  return time && { time, start: match.index, end: getEndIndex(match), replacement: match[2] ?? '' };
+}
+
+function getEndIndex(match: RegExpExecArray | null): number {
+  return match ? match.index + match[0].length : 0;
 }

@@ -1,48 +1,38 @@
-import type { HeadingBlock } from './Heading';
+import { getElement } from '../getElement';
+import { findBodyTime } from './findBodyTime';
+import { type HeadingBlock, MAX_MARKDOWN_LEVEL } from './Heading';
 import type { TimeLabel } from './parseTimeLabel';
 import type { TimeNotation } from './parseTimeNotation';
+import type { OutlineStructure } from './readHeadingBlocks';
 import type { OutlineLine } from './readOutlineLines';
 import { resolveTotalDuration } from './resolveDurations';
 
-const MIN_SECTION_COUNT_AFTER_OVERVIEW = 3;
-
-/** Returns the title's time, else a length above the first section, else the only `Total:` line. */
+/** Returns the stated length of the talk that consists of `sections`, which is not empty. */
 export function findTargetSec(
   lines: readonly OutlineLine[],
-  titleBlock: HeadingBlock | null,
-  firstSection: HeadingBlock,
+  { titleBlock, blocks }: OutlineStructure,
+  sections: readonly HeadingBlock[],
 ): number | null {
-  const preambleEndIndex = firstSection.heading.lineIndex;
+  const preambleEndIndex = getElement(sections, 0).heading.lineIndex;
+  const labelLinesAfterPreamble = lines.slice(preambleEndIndex).filter((line) => line.label);
+  // When the sections have labels in comments, a comment above them times only the title slide.
+  const hasSlideLabels = labelLinesAfterPreamble.some((line) => line.kind === 'comment');
+  const preambleLines = lines
+    .slice(0, preambleEndIndex)
+    .filter(({ kind, label }) => !hasSlideLabels || kind !== 'comment' || label?.kind === 'total');
   const time =
     titleBlock?.heading.time ??
-    findPreambleTime(lines.slice(0, preambleEndIndex), titleBlock) ??
-    findOnlyTotal(lines.slice(preambleEndIndex));
+    findPreambleTime(getLabels(preambleLines), titleBlock) ??
+    findEnclosingTime(blocks, sections) ??
+    findOnlyTotal(getLabels(labelLinesAfterPreamble));
   return time ? resolveTotalDuration(time) : null;
 }
 
-/**
- * Finds a heading such as `Overview` whose `Duration:` line describes the talk: it precedes the
- * timed sections and exceeds their lengths, and each of those has its time in the heading.
- */
-export function findOverviewBlock(sectionBlocks: readonly HeadingBlock[]): HeadingBlock | null {
-  const timedBlocks = sectionBlocks.filter((block) => block.time);
-  const firstBlock = timedBlocks.shift();
-  if (!firstBlock?.time || firstBlock.heading.time) return null;
-  const [label] = getLabels(firstBlock.bodyLines);
-  const totalSec = resolveTotalDuration(firstBlock.time) ?? 0;
-  const isOverview =
-    label?.kind === 'duration' &&
-    timedBlocks.length >= MIN_SECTION_COUNT_AFTER_OVERVIEW &&
-    timedBlocks.every(({ heading }) => heading.time && (heading.time.lengthSec ?? 0) < totalSec);
-  return isOverview ? firstBlock : null;
-}
-
 function findPreambleTime(
-  preambleLines: readonly OutlineLine[],
+  labels: readonly TimeLabel[],
   titleBlock: HeadingBlock | null,
 ): TimeNotation | null {
-  const labels = getLabels(preambleLines);
-  if (labels.length === 0) return titleBlock?.time ?? null;
+  if (labels.length === 0) return titleBlock && findBodyTime(titleBlock.bodyLines);
   const label =
     labels.find(({ kind }) => kind === 'total') ??
     // `Time: 18:30` above the sections is the start of the event.
@@ -50,10 +40,27 @@ function findPreambleTime(
   return label?.time ?? null;
 }
 
+/** Finds the time of a heading such as `Agenda (20 min)` that has all of `sections` under it. */
+function findEnclosingTime(
+  blocks: readonly HeadingBlock[],
+  sections: readonly HeadingBlock[],
+): TimeNotation | null {
+  const firstIndex = blocks.indexOf(getElement(sections, 0));
+  const lastIndex = blocks.lastIndexOf(getElement(sections, sections.length - 1));
+  if (firstIndex === 0) return null;
+  let minLevel = MAX_MARKDOWN_LEVEL + 1;
+  for (let index = lastIndex; index >= 0; index--) {
+    const { level, time } = getElement(blocks, index).heading;
+    if (index < firstIndex && level < minLevel && time) return time;
+    minLevel = Math.min(minLevel, level);
+  }
+  return null;
+}
+
 /** Several `Total:` lines are subtotals. */
-function findOnlyTotal(lines: readonly OutlineLine[]): TimeNotation | null {
-  const totals = getLabels(lines).filter(({ kind }) => kind === 'total');
-  return totals.length === 1 ? (totals[0]?.time ?? null) : null;
+function findOnlyTotal(labels: readonly TimeLabel[]): TimeNotation | null {
+  const totals = labels.filter(({ kind }) => kind === 'total');
+  return totals.length === 1 ? getElement(totals, 0).time : null;
 }
 
 function getLabels(lines: readonly OutlineLine[]): TimeLabel[] {

@@ -45,6 +45,6 @@ function fillsTargetInHours(
   const lastTime = clockBlocks[clockBlocks.length - 1]?.time;
   const end = lastTime?.span?.to ?? lastTime?.clock;
   const startsAtZero = clockBlocks[0] && getStartClock(clockBlocks[0])?.valueSec === 0;
-  if (!end || !startsAtZero || targetSec === null) return false;
+  if (clockBlocks.length < 2 || !end || !startsAtZero || targetSec === null) return false;
   return Math.abs(getClockSec(end, 'h:mm') - targetSec) <= targetSec / 2;
 }

@@ -2,7 +2,7 @@ import { getElement } from '../getElement';
 import { MAX_CUE_LENGTH } from '../talk/Talk';
 import { truncateText } from '../text/truncateText';
 import { extractTime } from './extractTime';
-import { removeSlideRange } from './findSlideRange';
+import { removeSlideRange } from './findSectionSlides';
 import { getLineText, TABLE_LINE } from './getLineText';
 import { type HeadingBlock, MAX_MARKDOWN_LEVEL } from './Heading';
 import type { OutlineLine } from './readOutlineLines';
@@ -11,13 +11,13 @@ const DECORATION_LINE = /^[-=_~\u2500-\u259F ]*$/;
 
 /** Returns the first paragraph under `blocks[blockIndex]`, or else its subheadings. */
 export function getCue(blocks: readonly HeadingBlock[], blockIndex: number): string | null {
-  const cue =
-    getFirstParagraph(getElement(blocks, blockIndex).bodyLines) ||
-    listSubheadings(blocks, blockIndex);
+  const { heading, bodyLines } = getElement(blocks, blockIndex);
+  const cue = getFirstParagraph(bodyLines) || listSubheadings(blocks, blockIndex, heading.level);
   return cue === '' ? null : truncateText(cue, MAX_CUE_LENGTH);
 }
 
 function getFirstParagraph(bodyLines: readonly OutlineLine[]): string {
+  if (bodyLines.length === 0) return '';
   let paragraph = '';
   let previousLineNumber = 0;
   for (const line of bodyLines) {
@@ -38,8 +38,11 @@ function getCueText({ kind, markdown, label }: OutlineLine): string {
   return DECORATION_LINE.test(removeSlideRange(extractTime(text).name)) ? '' : text;
 }
 
-function listSubheadings(blocks: readonly HeadingBlock[], blockIndex: number): string {
-  const parentLevel = getElement(blocks, blockIndex).heading.level;
+function listSubheadings(
+  blocks: readonly HeadingBlock[],
+  blockIndex: number,
+  parentLevel: number,
+): string {
   if (parentLevel >= MAX_MARKDOWN_LEVEL) return '';
   const names: string[] = [];
   let childLevel = MAX_MARKDOWN_LEVEL;

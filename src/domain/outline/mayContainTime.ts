@@ -1,7 +1,7 @@
 import { RANGE_SEPARATOR, UNIT } from './timePatterns';
 
 const TIME_FRAGMENT = new RegExp(
-  String.raw`[\d０-９](?:(?:[:：－～]|${RANGE_SEPARATOR})[\d０-９]|[\s*_-]{0,8}(?:${UNIT}|[ap]\.?m|uhr|[ａ-ｚ])(?![a-z]))`,
+  String.raw`[\d０-９](?:(?:[:：－～]|${RANGE_SEPARATOR})[\d０-９]|[\s*_+-]{0,8}(?:${UNIT}|[ap]\.?m|uhr|[ａ-ｚ])(?![a-z]))`,
   'i',
 );
 

@@ -30,10 +30,26 @@ describe('headings', () => {
     ['front matter between slides', '# Moon\n\n---\nlayout: cover\n---\n# Mars'],
     ['hashtags', '# Moon\n#space #travel\n# Mars'],
     ['an empty heading', '# Moon\n#\n# Mars'],
-    ['a paragraph above a rule', '# Moon\nIt is close.\nIt is dry.\n---\n# Mars'],
+    ['a time label above a rule', '# Moon\nIt is close.\nTiming: 2 min\n---\n# Mars'],
+    ['a total', '# Moon\n# Mars\n# Total time (5 min)'],
   ])('finds no heading in %s', (_, text) => {
     expect(parseOutline(text).headings).toMatchObject([{ name: 'Moon' }, { name: 'Mars' }]);
   });
+
+  test('joins the lines of an underlined heading', () => {
+    expect(getNames(parseLines('The far side', 'of the Moon', '---'))).toEqual([
+      'The far side of the Moon',
+    ]);
+  });
+
+  test.each(['Runtime: 5 min', 'Overall (5 min)'])(
+    'reads the heading %s as a section',
+    (heading) => {
+      const outline = parseHeadings(['Parser: 2 min', heading]);
+
+      expect([outline.targetSec, getDurations(outline)]).toEqual([null, [120, 300]]);
+    },
+  );
 
   test('keeps angle brackets that are not formatting', () => {
     expect(getNames(parseOutline('# Vec<T> &amp; friends'))).toEqual(['Vec<T> & friends']);
@@ -115,6 +131,24 @@ describe('title and target', () => {
 
     expect([outline.targetSec, getDurations(outline)]).toEqual([240, [null, 60, 60, 120]]);
   });
+
+  test('reads a duration that is well below the total of the other sections as a section time', () => {
+    const outline = parseLines('# Overview', 'Duration: 4 min', '# A (3m)', '# B (3m)', '# C (3m)');
+
+    expect([outline.targetSec, getDurations(outline)]).toEqual([null, [240, 180, 180, 180]]);
+  });
+
+  test('takes the target from the heading above all timed sections', () => {
+    const outline = parseLines('# Abstract', '# Plan (10 min)', '## A (4m)', '## B (5m)');
+
+    expect(outline.targetSec).toBe(600);
+  });
+
+  test('takes no target from a heading above only some timed sections', () => {
+    const outline = parseLines('# One (9 min)', '## A (4m)', '## B (5m)', '# Two', '## C (1m)');
+
+    expect(outline.targetSec).toBeNull();
+  });
 });
 
 describe('durations', () => {
@@ -122,6 +156,9 @@ describe('durations', () => {
     ['estimates', ['A (1-2 min)', 'B (2 to 3 min)', 'C (30s–1min)'], [90, 150, 45]],
     ['ranges that chain from 0', ['A (0-1 min)', 'B (1-5 min)'], [60, 240]],
     ['an estimate after a chain', ['A (0-4 min)', 'B (4-9 min)', 'C (2-3 min)'], [240, 300, 150]],
+    ['an estimate after an estimate from 0', ['A (0-1 min)', 'B (5-7 min)'], [60, 360]],
+    ['a chain with a break', ['A (0-40 min)', 'B (50-70 min)', 'C (70-80 min)'], [2400, 1200, 600]],
+    ['times of day with dots', ['09.00 - 09.10 A', '09.10 - 10.00 B'], [600, 3000]],
     ['minute positions', ['Minute 0-3: A', 'Minute 3-8: B'], [180, 300]],
     ['spans', ['0:00 - 0:20 A', 'B [0:20 → 1:05]'], [20, 45]],
     ['spans that pass 6:00', ['A (0:00–7:00)', 'B (7:00–9:00)'], [420, 120]],
@@ -140,6 +177,19 @@ describe('durations', () => {
     ['lengths outside the limits', ['A (0 min)', 'B (25 h)'], [null, null]],
   ])('resolves %s', (_, headings, expectedSecs) => {
     expect(getDurations(parseHeadings(headings))).toEqual(expectedSecs);
+  });
+
+  test.each([
+    ['ranges', ['# A (0-2 min)', '# B', '## C (2-5 min)', '## D (5-6 min)', '## E (6-8 min)']],
+    ['start times', ['# 0:00 A', '## 2:00 C', '## 5:00 D', '## 6:00 E', '# 8:00 F']],
+  ])('continues %s across heading levels', (_, lines) => {
+    expect(getDurations(parseLines(...lines))).toEqual([180, 60, 120]);
+  });
+
+  test('reads a single span as minutes and seconds whatever the target', () => {
+    const outline = parseLines('# Talk (45 min)', '## A (0:00–0:30)', '## B (40 min)');
+
+    expect(getDurations(outline)).toEqual([30, 2400]);
   });
 
   test('reads spans as hours when they then fill the target', () => {
@@ -167,6 +217,106 @@ describe('durations', () => {
   );
 });
 
+describe('recurring time lines', () => {
+  test.each([
+    (time) => `Dust\n\n**Narration (${time})**`,
+    (time) => `Dust\n\n*(${time})*`,
+    (time) => `Dust\n\n⏱ ${time} · slowly`,
+    (time) => `- Dust\n- On screen: ${time}`,
+    (time) => `[${time}] Look up.`,
+    (time) => `## Picture\n## Narration (${time})`,
+    (time) => `## Picture\n## Narration\nTiming: ${time}`,
+  ])('gives each heading the time that recurs under it in notation %#', (formatBody) => {
+    const outline = parseLines(
+      ...['# Moon', formatBody('1 min')],
+      ...['# Mars', formatBody('2 min')],
+      ...['# Venus', formatBody('3 min')],
+    );
+
+    expect(getSections(outline)).toMatchObject([
+      { name: 'Moon', durationSec: 60 },
+      { name: 'Mars', durationSec: 120 },
+      { name: 'Venus', durationSec: 180 },
+    ]);
+  });
+
+  test('keeps subheadings with different names as the sections', () => {
+    const outline = parseLines(
+      '# A',
+      '## Lab: x (1m)',
+      '# B',
+      '## Lab: y (1m)',
+      '# C',
+      '## Lab: z (1m)',
+    );
+
+    expect(getNames(outline)).toEqual(['Lab: x', 'Lab: y', 'Lab: z']);
+  });
+
+  test('keeps an item that recurs among other timed items as a section', () => {
+    const items = '- Lecture (1h)\n- Lab (1h)';
+
+    expect(getSections(parseLines('# A', items, '# B', items, '# C', items))).toHaveLength(6);
+  });
+});
+
+describe('speaker notes in comments', () => {
+  test.each([
+    '# Mars\nDust\n<!-- ~2 min -->',
+    '# Mars\n<!-- 2 minutes. Ask about dust. -->',
+    '# Mars\n<!-- 1:00–3:00 — ask about dust -->',
+    '# Mars\n<!--\nNotes (2 min): ask about dust\n-->',
+    '# Mars\n<!--\nAsk about dust.\n\n[2 min]\n-->',
+    '# Mars\n## Dust\n<!-- Timing: 2 min -->',
+    '<!-- Timing: 2 min -->\n# Mars',
+  ])('reads the time of the slide %j', (slide) => {
+    expect(getDurations(parseLines('# Moon', '---', slide))).toEqual([null, 120]);
+  });
+
+  test.each(['<!-- 2 minutes later it landed -->', '<!-- Light needs 13 minutes -->'])(
+    'finds no time in %s',
+    (comment) => {
+      expect(getDurations(parseLines('# Mars', comment))).toEqual([null]);
+    },
+  );
+
+  test('does not take the time of the title slide as the target', () => {
+    const outline = parseLines(
+      '# Planets',
+      '<!-- Time: 30s -->',
+      '---',
+      '## Mars',
+      '<!-- Time: 2m -->',
+    );
+
+    expect(outline.targetSec).toBeNull();
+  });
+
+  test('counts start times from the title slide', () => {
+    const outline = parseLines(
+      '# Planets\n<!-- 0:00 -->\n---',
+      '## Moon\n<!-- 0:30 -->\n---',
+      '## Mars\n<!-- 2:00 -->',
+    );
+
+    expect(getDurations(outline)).toEqual([90, null]);
+  });
+});
+
+describe('tables', () => {
+  test.each([
+    ['a unit in the header', '|Topic|Minutes|', '|Moon|5|'],
+    ['start and end columns', '|Start|End|Topic|', '|9:00|9:05|Moon|'],
+    ['a cumulative column', '|Topic|Time|Elapsed|', '|Moon|5:00|7:00|'],
+    ['a speaker before the topic', '|Time|Speaker|Topic|', '|5 min|Host|Moon|'],
+    ['an emoji before the topic', '|Time|Mode|Topic|', '|5 min|🎤|Moon|'],
+  ])('reads a row with %s', (_, headerRow, row) => {
+    const outline = parseLines(headerRow, '|-|-|', row, row, row);
+
+    expect(outline.headings[0]).toMatchObject({ name: 'Moon', durationSec: 300 });
+  });
+});
+
 describe('lines as headings', () => {
   test.each([
     ['plain lines', 'Moon - 1 min\nMars - 2 min\nVenus - 3 min'],
@@ -176,6 +326,8 @@ describe('lines as headings', () => {
     ['a list with a total', '- Moon (1m)\n- Mars (2m)\n- Venus (3m)\n- Total (6m)'],
     ['a list among headings', '# Plan\n- Moon (1m)\n- Mars (2m)\n- Venus (3m)\n# Notes'],
     ['table rows', '| # | Topic | Time |\n|-|-|-|\n|1|Moon|1m|\n|2|Mars|2m|\n|3|Venus|3m|'],
+    ['plain lines mixed with a bullet', 'Moon - 1 min\nMars - 2 min\n- Venus - 3 min'],
+    ['a list with a lettered number', '1. Moon (1m)\n2a. Mars (2m)\n2b. Venus (3m)'],
     ['spreadsheet rows', 'Moon\t1:00\nMars\t2:00\nVenus\t3:00'],
     ['spans above their text', '[0:00–1:00]\nMoon\n[1:00–3:00]\nMars\n[3:00–6:00]\nVenus'],
   ])('reads %s', (_, text) => {
@@ -190,6 +342,25 @@ describe('lines as headings', () => {
     const outline = parseLines('- A (1m)', '- B (1m)', '- C (1m)', '- Questions');
 
     expect(outline.headings[3]).toMatchObject({ name: 'Questions', isIncluded: false });
+  });
+
+  test('includes an untimed numbered item when there is no heading', () => {
+    const outline = parseLines('1. A (1m)', '2. B (1m)', '3. C (1m)', '4. Questions');
+
+    expect(getNames(outline)).toEqual(['A', 'B', 'C', 'Questions']);
+  });
+
+  test('reads a label word among lines of the same form as a section name', () => {
+    const outline = parseLines('Parser: 2 min', 'Runtime: 5 min', 'Tools: 1 min');
+
+    expect(getNames(outline)).toEqual(['Parser', 'Runtime', 'Tools']);
+  });
+
+  test('takes a long description after the time as the cue', () => {
+    const description = 'Explain why the far side has many more craters than the near side.';
+    const outline = parseLines(`- **Moon (1m).** ${description}`, '- Mars (2m)', '- Venus (3m)');
+
+    expect(outline.headings[0]).toMatchObject({ name: 'Moon', cue: description });
   });
 
   test('ignores timed lines when two headings are timed', () => {
@@ -265,6 +436,7 @@ test('returns a refusal or headings within the limits of a section for any text'
     ...['\n', '\r', '\n# ', '\n## ', '\n- ', '\n1. ', '\n---\n', '```', '**', '<!--', '\t', '|'],
     ...['(', ')', '[', ']', ' ', '-', '–', ':', '~', '0', '7', '0:00', '9:30', '2 min', 's', 'pm'],
     ...['99h', '３分', 'Moon', 'Total: ', 'Timing: ', 'Slides ', 'Minute ', '🎤', '\uD83C'],
+    ...['\n<!-- ', '-->', '\n|Min|End|\n|-|-|\n|', 'Runtime: ', 'x'.repeat(60), '. '],
   );
   const outlineLikeText = array(fragment, { size: 'medium' }).map((parts) => parts.join(''));
 

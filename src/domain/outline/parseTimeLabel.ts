@@ -9,18 +9,20 @@ export type TimeLabel = {
   time: TimeNotation;
   /** False for a later field of the line, as in `Speaker: Ana | Time: 2 min`. */
   isAtLineStart: boolean;
+  /** True for a word such as `Runtime`, which can also name a section. */
+  canBeName: boolean;
 };
 
 const TOTAL_WORDS = 'totale?|overall|insgesamt|gesamt|合計|全体|総';
 const DURATION_WORDS = 'duration|length|runtime|target|dauer|länge|duraci[oó]n|dur[ée]e|所要|尺';
-const TIME_WORDS = 'timing|time|zeit|tiempo|temps|時間|目安';
+const TIME_WORDS = 'timing|time(?:stamp|code|box)?|zeit|tiempo|temps|時間|目安';
 
 /** A label with any other word, such as `Response time:` or `Question time:`, is content. */
 const QUALIFIERS = [
   'estimated?|est|approx|expected|planned|suggested|allotted|allocat(?:ed|ion)|budget|limit|max',
   'speaking|running|run|talk|presentation|session|workshop|video',
   'geschätzte|geplante|rede|sprech|vortrags|ziel',
-  'estimad[ao]|aproximad[ao]|objetivo|estimée?|prévue?|cible',
+  'estimad[ao]|sugerid[ao]|aproximad[ao]|objetivo|estimée?|prévue?|cible|de parole',
   '想定|発表|持ち|目標|配分',
 ].join('|');
 
@@ -28,6 +30,7 @@ const KEYWORDS = `${TOTAL_WORDS}|${DURATION_WORDS}|${TIME_WORDS}`;
 const KEYWORD = new RegExp(KEYWORDS);
 const TOTAL_WORD = new RegExp(TOTAL_WORDS, 'i');
 const DURATION_WORD = new RegExp(DURATION_WORDS, 'i');
+const POSSIBLE_NAME = /^(?:overall|length|runtime|target|länge|全体) ?$/i;
 
 const LINE_OR_FIELD_START = String.raw`(?:^|[|·•])[^a-z\d\u3040-\u9FFF|·•]{0,6}`;
 /** Skips the first measure in `Length: ~400 words / 2 min`. */
@@ -46,11 +49,16 @@ export function parseTimeLabel(markdown: string): TimeLabel | null {
   const [, label = '', nameSeparator, timeText = ''] = match;
   const time = parseTimeNotation(timeText);
   if (!time || !hasKeyword(label)) return null;
-  const isAtLineStart = match.index === 0;
-  if (TOTAL_WORD.test(label)) return { kind: 'total', time, isAtLineStart };
-  // `Timing (2 min)` and `Runtime - 2 min` name a section.
-  if (nameSeparator !== undefined) return null;
-  return { kind: DURATION_WORD.test(label) ? 'duration' : 'time', time, isAtLineStart };
+  const kind = getLabelKind(label);
+  const canBeName = POSSIBLE_NAME.test(label);
+  // `Timing (2 min)` and `Overall - 2 min` name a section, unlike `Total (10 min)`.
+  if (nameSeparator !== undefined && (kind !== 'total' || canBeName)) return null;
+  return { kind, time, isAtLineStart: match.index === 0, canBeName };
+}
+
+function getLabelKind(label: string): TimeLabel['kind'] {
+  if (TOTAL_WORD.test(label)) return 'total';
+  return DURATION_WORD.test(label) ? 'duration' : 'time';
 }
 
 /** Lower-casing once is faster than a case-insensitive search for this many alternatives. */

@@ -1,5 +1,5 @@
 import { NUMBER } from '../time/durationPatterns';
-import { parseDuration } from '../time/parseDuration';
+import { parseNormalizedDuration } from '../time/parseDuration';
 import {
   CLOCK,
   FRENCH_TIME_OF_DAY,
@@ -40,8 +40,8 @@ const TWO_PART_CLOCK = new RegExp(`^(\\d+)(?:[.:](\\d\\d))?(${TIME_OF_DAY_SUFFIX
 /** Reads `timeText`, which is a match of the `TIME` pattern. */
 export function parseTimeNotation(timeText: string): TimeNotation | null {
   if (WHOLE_LENGTH.test(timeText)) return parseLength(timeText);
-  const positionUnit = LEADING_UNIT.exec(timeText)?.[0] ?? '';
-  const valueText = timeText.slice(positionUnit.length);
+  const positionUnit = LEADING_UNIT.exec(timeText)?.[0].trim() ?? '';
+  const valueText = timeText.slice(positionUnit.length).trimStart();
   const endpoints = ENDPOINTS.exec(valueText);
   if (!endpoints) return parseClock(valueText);
 
@@ -57,7 +57,7 @@ function parseClock(text: string): TimeNotation | null {
 }
 
 function parseLength(text: string): TimeNotation | null {
-  const lengthSec = parseDuration(text);
+  const lengthSec = parseNormalizedDuration(text);
   return lengthSec === null ? null : { lengthSec };
 }
 
@@ -69,15 +69,15 @@ function parseSpan(fromText: string, toText: string): TimeNotation | null {
 
 function parseRange(fromText: string, toText: string): TimeNotation | null {
   const sharedUnit = WHOLE_NUMBER.test(fromText) ? (FIRST_UNIT.exec(toText)?.[0] ?? '') : '';
-  const fromSec = parseDuration(fromText + sharedUnit);
-  const toSec = parseDuration(toText);
+  const fromSec = parseNormalizedDuration(fromText + sharedUnit);
+  const toSec = parseNormalizedDuration(toText);
   return fromSec === null || toSec === null ? null : { range: { fromSec, toSec } };
 }
 
 function parseClockValue(text: string): ClockValue | null {
   const parts = TWO_PART_CLOCK.exec(text);
   if (!parts) {
-    const valueSec = parseDuration(text);
+    const valueSec = parseNormalizedDuration(text);
     return valueSec === null ? null : { valueSec, format: 'exact' };
   }
   const value = Number(parts[1]) * 60 + Number(parts[2] ?? 0);

@@ -1,24 +1,28 @@
 import { extractTime } from './extractTime';
-import { isBracketed } from './findBracketedTime';
+import { findBodyTime } from './findBodyTime';
+import { findCommentTimes } from './findCommentTimes';
 import { findLineHeadings } from './findLineHeadings';
-import { getLineText } from './getLineText';
+import { findRecurringTimes } from './findRecurringTimes';
 import type { Heading, HeadingBlock } from './Heading';
 import type { TimeNotation } from './parseTimeNotation';
 import type { OutlineLine } from './readOutlineLines';
 import { stripInlineMarkup } from './stripInlineMarkup';
 
-type OutlineStructure = { titleBlock: HeadingBlock | null; blocks: HeadingBlock[] };
+export type OutlineStructure = { titleBlock: HeadingBlock | null; blocks: HeadingBlock[] };
 
 const MIN_TIMED_HEADING_COUNT = 2;
 
 /** Groups `lines` under their headings. `blocks` excludes the title. */
 export function readHeadingBlocks(lines: readonly OutlineLine[]): OutlineStructure {
   const headings = findMarkdownHeadings(lines);
-  const structure = createStructure(headings, lines);
-  const timedHeadingCount = structure.blocks.filter((block) => block.time).length;
-  if (timedHeadingCount >= MIN_TIMED_HEADING_COUNT) return structure;
+  const structure = addTimes(createStructure(headings, lines), findCommentTimes(lines));
+  if (getTimedHeadings(structure).length >= MIN_TIMED_HEADING_COUNT) {
+    return addSubheadingTimes(structure);
+  }
 
-  const lineHeadings = findLineHeadings(lines, headings.length);
+  const { timedLines, lineHeadings } = findLineHeadings(lines, headings.length);
+  const lineTimes = findRecurringTimes(getHeadings(structure), timedLines);
+  if (lineTimes.size > 0) return addSubheadingTimes(addTimes(structure, lineTimes));
   if (lineHeadings.length === 0) return structure;
   return createStructure(
     headings.concat(lineHeadings).sort((first, second) => first.lineIndex - second.lineIndex),
@@ -29,18 +33,13 @@ export function readHeadingBlocks(lines: readonly OutlineLine[]): OutlineStructu
 function findMarkdownHeadings(lines: readonly OutlineLine[]): Heading[] {
   const headings: Heading[] = [];
   lines.forEach((line, lineIndex) => {
-    if (line.kind !== 'heading' || isLabelHeading(line)) return;
+    if (line.kind !== 'heading') return;
     const text = stripInlineMarkup(line.markdown);
     if (text === '') return;
     const { name, time } = extractTime(text);
     headings.push({ lineIndex, level: line.level, text, name, time });
   });
   return headings;
-}
-
-/** `## Total: 10 min` and `## Duration: 10 min` are label lines in heading type. */
-function isLabelHeading({ label, markdown }: OutlineLine): boolean {
-  return label !== null && label.isAtLineStart && label.kind !== 'time' && /[:：]/.test(markdown);
 }
 
 function createStructure(
@@ -60,19 +59,31 @@ function createStructure(
   return hasTitle ? { titleBlock: firstBlock, blocks: otherBlocks } : { titleBlock: null, blocks };
 }
 
-function findBodyTime(bodyLines: readonly OutlineLine[]): TimeNotation | null {
-  const firstLine = bodyLines[0];
-  if (!firstLine) return null;
-  return parseTimeOnlyLine(firstLine) ?? findLabelledTime(bodyLines);
+function addSubheadingTimes(structure: OutlineStructure): OutlineStructure {
+  const times = findRecurringTimes(getHeadings(structure), getTimedHeadings(structure));
+  return addTimes(structure, times);
 }
 
-function parseTimeOnlyLine({ markdown, hasPossibleTime }: OutlineLine): TimeNotation | null {
-  if (!hasPossibleTime) return null;
-  const text = getLineText(markdown);
-  const { name, time } = extractTime(text);
-  return name === '' || isBracketed(text) ? time : null;
+/** Gives each untimed block the time at the line index of its heading. */
+function addTimes(
+  structure: OutlineStructure,
+  timeByLineIndex: ReadonlyMap<number, TimeNotation>,
+): OutlineStructure {
+  if (timeByLineIndex.size === 0) return structure;
+  const addTime = (block: HeadingBlock): HeadingBlock => ({
+    ...block,
+    time: block.time ?? timeByLineIndex.get(block.heading.lineIndex) ?? null,
+  });
+  const { titleBlock, blocks } = structure;
+  return { titleBlock: titleBlock && addTime(titleBlock), blocks: blocks.map(addTime) };
 }
 
-function findLabelledTime(bodyLines: readonly OutlineLine[]): TimeNotation | null {
-  return bodyLines.find(({ label }) => label && label.kind !== 'total')?.label?.time ?? null;
+function getHeadings({ blocks }: OutlineStructure): Heading[] {
+  return blocks.map((block) => block.heading);
+}
+
+function getTimedHeadings({ blocks }: OutlineStructure): Heading[] {
+  return blocks
+    .filter((block) => block.time)
+    .map(({ heading, time }) => (heading.time ? heading : { ...heading, time }));
 }

@@ -1,26 +1,24 @@
 import type { Token } from 'markdown-it';
 import { getElement } from '../getElement';
 import { createMarkdownParser } from './createMarkdownParser';
+import { getSourceLines } from './getSourceLines';
 import { mayContainTime } from './mayContainTime';
 import { parseTimeLabel, type TimeLabel } from './parseTimeLabel';
-import { removeFrontMatter } from './removeFrontMatter';
+import { TIME } from './timePatterns';
 
 export type OutlineLine = {
-  kind: 'heading' | 'text' | 'html';
+  kind: 'heading' | 'text' | 'comment' | 'html';
   /** The heading level, or 0. */
   level: number;
   lineNumber: number;
+  /** The number of horizontal rules above the line. */
+  slideIndex: number;
   /** The inline content of a heading, or the whole source line otherwise. */
   markdown: string;
+  /** False for a heading, whose time is read with its name. */
   hasPossibleTime: boolean;
   label: TimeLabel | null;
 };
-
-const LINE_START_LENGTH = 800;
-const LINE_END_LENGTH = 200;
-
-/** Matches the hashes of `##Name` and `#Name`, but not of `#1` or `#two #hashtags`. */
-const HASHES_WITHOUT_SPACE = /^(?:#{2,6}(?=[^# ])|#(?=[^#\d! ])(?!.* #\S))/;
 
 const POSSIBLE_UNDERLINE = /[-=][ \t]*$/m;
 
@@ -28,40 +26,81 @@ const fullParser = createMarkdownParser();
 // The rule for underlined headings scans every paragraph a second time.
 const parserWithoutUnderlines = createMarkdownParser().disable('lheading');
 
+const NAME_COLON_TIME = new RegExp(String.raw`^[^:]{1,60}:[* ]{1,4}${TIME}$`, 'i');
+
 /** Returns the headings and non-empty lines of `text`, without code fences and front matter. */
 export function readOutlineLines(text: string): OutlineLine[] {
-  const sourceLines = removeFrontMatter(removeCommonIndent(splitLines(text))).map(
-    (line) => line && insertSpaceAfterHashes(limitLineLength(line)),
-  );
+  const sourceLines = getSourceLines(text);
   const tokens = parseBlocks(sourceLines.join('\n'));
 
   const lines: OutlineLine[] = [];
-  tokens.forEach(({ type, map, content }, tokenIndex) => {
-    if (!map || (type !== 'inline' && type !== 'code_block' && type !== 'html_block')) return;
-    const [startLine, endLine] = map;
-    const openingToken = tokens[tokenIndex - 1];
-    if (openingToken?.type === 'heading_open' && !isParagraphAboveRule(map, sourceLines)) {
-      lines.push(createLine('heading', startLine, content, Number(openingToken.tag[1])));
+  let slideIndex = 0;
+  tokens.forEach((token, tokenIndex) => {
+    if (token.type === 'hr') slideIndex += 1;
+    const kind = getLineKind(token, tokens[tokenIndex - 1]);
+    if (!kind || !token.map) return;
+    const [startLine, endLine] = token.map;
+    if (kind === 'heading') {
+      const level = Number(getElement(tokens, tokenIndex - 1).tag[1]);
+      const markdown = token.content;
+      const lineNumber = startLine;
+      lines.push({
+        kind,
+        level,
+        lineNumber,
+        slideIndex,
+        markdown,
+        hasPossibleTime: false,
+        label: null,
+      });
       return;
     }
-    const kind = type === 'html_block' ? 'html' : 'text';
     for (let lineNumber = startLine; lineNumber < endLine; lineNumber++) {
       const markdown = getElement(sourceLines, lineNumber).trimEnd();
-      if (markdown !== '') lines.push(createLine(kind, lineNumber, markdown));
+      if (markdown === '') continue;
+      const hasPossibleTime = mayContainTime(markdown);
+      const label = hasPossibleTime ? parseTimeLabel(markdown) : null;
+      lines.push({ kind, level: 0, lineNumber, slideIndex, markdown, hasPossibleTime, label });
     }
   });
-  return lines;
+  return lines.map((line, index) =>
+    line.label?.canBeName && isAmongNamedTimes(lines, index) ? { ...line, label: null } : line,
+  );
 }
 
-function createLine(
-  kind: OutlineLine['kind'],
-  lineNumber: number,
-  markdown: string,
-  level = 0,
-): OutlineLine {
-  const hasPossibleTime = mayContainTime(markdown);
-  const label = hasPossibleTime ? parseTimeLabel(markdown) : null;
-  return { kind, level, lineNumber, markdown, hasPossibleTime, label };
+/** Returns `null` for a token that holds no lines to read. */
+function getLineKind({ type, content }: Token, previousToken?: Token): OutlineLine['kind'] | null {
+  if (type === 'html_block') return content.trimStart().startsWith('<!--') ? 'comment' : 'html';
+  if (type !== 'inline' && type !== 'code_block') return null;
+  if (previousToken?.type !== 'heading_open') return 'text';
+  return isLabelHeading(content, previousToken.markup) ? 'text' : 'heading';
+}
+
+/** Detects `## Total: 10 min`, and a paragraph with a `Timing:` line directly above `---`. */
+function isLabelHeading(content: string, markup: string): boolean {
+  if (markup === '-')
+    return content.split('\n').some((line) => isEvidentLabel(parseTimeLabel(line)));
+  const label = parseTimeLabel(content);
+  return isEvidentLabel(label) && label?.kind !== 'time';
+}
+
+function isEvidentLabel(label: TimeLabel | null): boolean {
+  return label !== null && label.isAtLineStart && !label.canBeName;
+}
+
+/** `Runtime: 5 min` names a section beside `Parser: 2 min` and `Compiler: 3 min`. */
+function isAmongNamedTimes(lines: readonly OutlineLine[], index: number): boolean {
+  const { lineNumber } = getElement(lines, index);
+  const namedTimes = lines
+    .slice(Math.max(index - 2, 0), index + 3)
+    .filter(
+      (line) =>
+        !line.label &&
+        line.hasPossibleTime &&
+        Math.abs(line.lineNumber - lineNumber) <= 2 &&
+        NAME_COLON_TIME.test(line.markdown),
+    );
+  return namedTimes.length >= 2;
 }
 
 function parseBlocks(source: string): Token[] {
@@ -69,42 +108,4 @@ function parseBlocks(source: string): Token[] {
   const tokens: Token[] = [];
   parser.block.parse(source, parser, {}, tokens);
   return tokens;
-}
-
-function splitLines(text: string): string[] {
-  return text
-    .replace(/^[\uFEFF\r\n]+/, '')
-    .replaceAll('\r\n', '\n')
-    .replaceAll('\r', '\n')
-    .split('\n');
-}
-
-/** A name or cue comes from the start of a line and a time from either end, so the middle can go. */
-function limitLineLength(line: string): string {
-  if (line.length <= LINE_START_LENGTH + LINE_END_LENGTH) return line;
-  const lineEnd = line.slice(LINE_START_LENGTH).trimEnd().slice(-LINE_END_LENGTH);
-  return line.slice(0, LINE_START_LENGTH) + lineEnd;
-}
-
-/** Pasted text can be indented as a whole, which CommonMark would read as code. */
-function removeCommonIndent(lines: string[]): string[] {
-  let indentLength = Infinity;
-  for (const line of lines) {
-    const textIndex = line.search(/\S/);
-    if (textIndex === 0) return lines;
-    if (textIndex > 0) indentLength = Math.min(indentLength, textIndex);
-  }
-  return lines.map((line) => line.slice(indentLength));
-}
-
-function insertSpaceAfterHashes(line: string): string {
-  return line[0] === '#' ? line.replace(HASHES_WITHOUT_SPACE, '$& ') : line;
-}
-
-/** CommonMark reads several lines directly above `---` as one heading; their author means a rule. */
-function isParagraphAboveRule(
-  [startLine, endLine]: [number, number],
-  sourceLines: readonly string[],
-): boolean {
-  return endLine - startLine > 1 && sourceLines[endLine]?.trim() === '---';
 }

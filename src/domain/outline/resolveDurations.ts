@@ -1,3 +1,4 @@
+import { getElement } from '../getElement';
 import { MAX_DURATION_SEC } from '../talk/Talk';
 import {
   areStartsRising,
@@ -7,23 +8,24 @@ import {
   type ClockFormat,
 } from './clockValues';
 import { getClockFormat } from './getClockFormat';
+import { groupByKey } from './groupByKey';
 import type { HeadingBlock } from './Heading';
-import type { TimeNotation } from './parseTimeNotation';
+import type { ClockValue, TimeNotation } from './parseTimeNotation';
 
-/** Returns the duration of each of `blocks`. Positions are compared within one heading level. */
+type ChainedRange = { fromSec: number; toSec: number; level: number };
+
+/** Returns the duration of each of `blocks`. */
 export function resolveDurations(
   blocks: readonly HeadingBlock[],
+  titleBlock: HeadingBlock | null,
   targetSec: number | null,
 ): (number | null)[] {
   const clockBlocks = blocks.filter(getStartClock);
+  // The title slide of a deck can hold the first start time.
+  if (titleBlock?.time?.clock?.valueSec === 0) clockBlocks.unshift(titleBlock);
   const clockFormat = getClockFormat(clockBlocks, targetSec);
-  const rangeDurationsSec = resolveByLevel(
-    blocks.filter((block) => block.time?.range),
-    resolveRanges,
-  );
-  const clockDurationsSec = resolveByLevel(clockBlocks, (siblings) =>
-    resolveClocks(siblings, clockFormat),
-  );
+  const clockDurationsSec = resolveClocks(clockBlocks, clockFormat);
+  const rangeDurationsSec = resolveRanges(blocks.filter((block) => block.time?.range));
   return blocks.map((block) => {
     const span = block.time?.span;
     const durationSec = span
@@ -53,52 +55,79 @@ export function resolveTotalDuration({
   return getValidDuration(isEstimate ? getMidpoint(from.valueSec, to.valueSec) : to.valueSec);
 }
 
-function resolveByLevel(
-  blocks: readonly HeadingBlock[],
-  resolveSiblings: (siblings: HeadingBlock[]) => Map<HeadingBlock, number>,
-): Map<HeadingBlock, number> {
-  const levels = [...new Set(blocks.map((block) => block.heading.level))];
-  return new Map(
-    levels.flatMap((level) => [
-      ...resolveSiblings(blocks.filter((block) => block.heading.level === level)),
-    ]),
-  );
-}
-
 /** Ranges that chain from 0 are positions in the talk; any other range is an estimate. */
-function resolveRanges(siblings: readonly HeadingBlock[]): Map<HeadingBlock, number> {
+function resolveRanges(rangeBlocks: readonly HeadingBlock[]): Map<HeadingBlock, number> {
   const durationsSec = new Map<HeadingBlock, number>();
-  let chainEndSec = Infinity;
-  siblings.forEach((block) => {
+  const chain: ChainedRange[] = [];
+  rangeBlocks.forEach((block, index) => {
     if (!block.time?.range) return;
     const { fromSec, toSec } = block.time.range;
-    const isChained = fromSec === 0 || fromSec >= chainEndSec;
-    if (isChained) chainEndSec = toSec;
+    const range = { fromSec, toSec, level: block.heading.level };
+    const nextFromSec = rangeBlocks[index + 1]?.time?.range?.fromSec ?? 0;
+    const isChained = fromSec === 0 || continuesChain(chain, range, nextFromSec);
+    if (isChained) chain.push(range);
     durationsSec.set(block, isChained ? toSec - fromSec : getMidpoint(fromSec, toSec));
   });
   return durationsSec;
 }
 
-/** Single clock values are start times when they rise from 0:00 or a time of day, else lengths. */
+function continuesChain(
+  chain: readonly ChainedRange[],
+  { fromSec, toSec, level }: ChainedRange,
+  nextFromSec: number,
+): boolean {
+  const previous = chain[chain.length - 1];
+  if (!previous) return false;
+  if (fromSec === previous.toSec) return true;
+  const isFirstSubsection = fromSec === previous.fromSec && level > previous.level;
+  // A gap is a break only if a third range confirms the chain.
+  const isAfterBreak = fromSec > previous.toSec && (chain.length > 1 || nextFromSec >= toSec);
+  return isFirstSubsection || isAfterBreak;
+}
+
+/** Single clock values are start times or lengths, in the whole outline or else level by level. */
 function resolveClocks(
-  clockBlocks: readonly HeadingBlock[],
+  clockBlocks: HeadingBlock[],
   clockFormat: ClockFormat,
 ): Map<HeadingBlock, number> {
   const durationsSec = new Map<HeadingBlock, number>();
-  const starts = clockBlocks.map(getStartClock);
-  const areStartTimes =
-    (starts[0]?.valueSec === 0 || clockFormat === 'h:mm') &&
-    areStartsRising(clockBlocks, clockFormat);
-  clockBlocks.forEach((block, index) => {
-    const clock = block.time?.clock;
-    const nextStart = starts[index + 1];
-    if (clock && areStartTimes && nextStart && nextStart.valueSec > 0) {
-      durationsSec.set(block, getIntervalSec(clock, nextStart, clockFormat));
-    } else if (clock && !areStartTimes && clock.format !== 'timeOfDay') {
-      durationsSec.set(block, clock.valueSec);
-    }
-  });
+  if (!clockBlocks.some((block) => block.time?.clock)) return durationsSec;
+  const groups = areStartTimes(clockBlocks, clockFormat)
+    ? [clockBlocks]
+    : groupByKey(clockBlocks, (block) => block.heading.level).values();
+  for (const group of groups) {
+    const hasStartTimes = areStartTimes(group, clockFormat);
+    group.forEach((block, index) => {
+      const clock = block.time?.clock;
+      if (clock && hasStartTimes) {
+        const end = findSectionEnd(group, index);
+        if (end && end.valueSec > 0)
+          durationsSec.set(block, getIntervalSec(clock, end, clockFormat));
+      } else if (clock && clock.format !== 'timeOfDay') {
+        durationsSec.set(block, clock.valueSec);
+      }
+    });
+  }
   return durationsSec;
+}
+
+/** Start times rise from 0:00 or from a time of day. */
+function areStartTimes(clockBlocks: readonly HeadingBlock[], clockFormat: ClockFormat): boolean {
+  const startsAtZero = getStartClock(getElement(clockBlocks, 0))?.valueSec === 0;
+  return (startsAtZero || clockFormat === 'h:mm') && areStartsRising(clockBlocks, clockFormat);
+}
+
+/** Returns the next start time that is not of a subsection of `clockBlocks[index]`. */
+function findSectionEnd(
+  clockBlocks: readonly HeadingBlock[],
+  index: number,
+): ClockValue | undefined {
+  const { level } = getElement(clockBlocks, index).heading;
+  for (let nextIndex = index + 1; nextIndex < clockBlocks.length; nextIndex++) {
+    const nextBlock = getElement(clockBlocks, nextIndex);
+    if (nextBlock.heading.level <= level) return getStartClock(nextBlock);
+  }
+  return undefined;
 }
 
 function getMidpoint(fromSec: number, toSec: number): number {

@@ -16,9 +16,9 @@ function findShallowestLevel(
   minHeadingCount: number,
 ): number | undefined {
   const countByLevel: number[] = [];
-  for (const { heading } of blocks) {
+  blocks.forEach(({ heading }) => {
     countByLevel[heading.level] = (countByLevel[heading.level] ?? 0) + 1;
-  }
+  });
   const level = countByLevel.findIndex((count) => count >= minHeadingCount);
   return level === -1 ? undefined : level;
 }

@@ -7,8 +7,8 @@ export const HOUR_UNIT = String.raw`(?:hours?|stunden?|horas?|heures?|(?:hrs?|st
 export const MINUTE_UNIT = String.raw`(?:minute[sn]?|minutos?|(?:mins?|mn|m)\.?|分間?|['’′])`;
 export const SECOND_UNIT = String.raw`(?:seconde?s?|sekunden?|segundos?|(?:se[cg]s?|sek|s)\.?|秒間?|["”″]|'')`;
 
-/** Stands between a number and its unit: `5min`, `5 min`, `5-minute`. */
-export const UNIT_SEPARATOR = '[ -]?';
+/** Stands between a number and its unit: `5min`, `5 min`, `5-minute`, `5+ min`. */
+export const UNIT_SEPARATOR = String.raw`\+?[ -]?`;
 
 /** Stands between two components: `1m30s`, `1 min, 30 s`, `1 minute and 30 seconds`. */
 export const COMPONENT_SEPARATOR = '(?:,? (?:(?:and|und|y|et) )?)?';

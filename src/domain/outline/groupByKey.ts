@@ -1,0 +1,14 @@
+/** Equivalent to `Map.groupBy`, which Hermes lacks. */
+export function groupByKey<Element, Key>(
+  elements: readonly Element[],
+  getKey: (element: Element) => Key,
+): Map<Key, Element[]> {
+  const groups = new Map<Key, Element[]>();
+  elements.forEach((element) => {
+    const key = getKey(element);
+    const group = groups.get(key);
+    if (group) group.push(element);
+    else groups.set(key, [element]);
+  });
+  return groups;
+}
