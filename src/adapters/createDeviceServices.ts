@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import type { Services } from '../services/Services';
+import type { SqlDriver } from '../services/SqlDriver';
 import { createDeviceAppLifecycle } from './createDeviceAppLifecycle';
 import { createDeviceAudioService } from './createDeviceAudioService';
 import { createDeviceClock } from './createDeviceClock';
@@ -18,6 +19,8 @@ import { logErrorToConsole } from './logErrorToConsole';
 import { openDeviceSqlDriver } from './openDeviceSqlDriver';
 
 export function createDeviceServices(): Services {
+  // Android mounts `App` again when it re-creates the activity, which must reuse the connection.
+  let sqlDriver: SqlDriver | undefined;
   return {
     audio: createDeviceAudioService(),
     clock: createDeviceClock(),
@@ -37,6 +40,6 @@ export function createDeviceServices(): Services {
     },
     createId: randomUUID,
     logError: logErrorToConsole,
-    openSqlDriver: openDeviceSqlDriver,
+    openSqlDriver: async () => (sqlDriver ??= await openDeviceSqlDriver()),
   };
 }

@@ -9,6 +9,8 @@ export async function openDeviceSqlDriver(): Promise<SqlDriver> {
   try {
     // The first statement reads the file header, so an unreadable database fails here.
     await connection.executeRaw('PRAGMA journal_mode = WAL', []);
+    // Android 12 and older give SQLite no temporary directory, and a restore would need one.
+    await connection.executeRaw('PRAGMA temp_store = MEMORY', []);
   } catch (error) {
     connection.close();
     throw error;

@@ -12,7 +12,8 @@ type PatternTable = Record<Exclude<HapticPattern, 'none'>, number[]>;
 
 /** Alternating off and on durations, starting with off. */
 export const ANDROID_VIBRATION_TIMINGS_MS: PatternTable = {
-  short: [0, 300],
+  // With fewer than four entries, Android 13 applies the user's touch feedback setting.
+  short: [0, 150, 1, 150],
   double: [0, 250, 200, 250],
   long: [0, 1000],
   sectionEnd: [0, 250, 1000, 250],

@@ -16,7 +16,12 @@ export function DoubleTapGuard({ contentKey, children }: DoubleTapGuardProps): R
   }, [contentKey]);
 
   const isBlocked = enabledKey !== contentKey;
-  return <View style={[styles.content, isBlocked && styles.blocked]}>{children}</View>;
+  // Flattening this view at each change would re-parent its native children.
+  return (
+    <View collapsable={false} style={[styles.content, isBlocked && styles.blocked]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

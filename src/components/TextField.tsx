@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useId, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { useColours } from '../theme/ColourSchemeContext';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
@@ -22,6 +23,8 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const labelId = useId();
   const colours = useColours();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -29,11 +32,20 @@ export function TextField({
   useAnnouncement(error);
   return (
     <View style={styles.field}>
-      <AppText aria-hidden variant="caption" colour="textSecondary">
+      <AppText
+        id={labelId}
+        aria-hidden={Platform.OS === 'ios'}
+        variant="caption"
+        colour="textSecondary"
+      >
         {label}
       </AppText>
       <TextInput
         aria-label={label}
+        // TalkBack ignores aria-label on a field that has a value.
+        aria-labelledby={labelId}
+        disableFullscreenUI
+        inputAccessoryViewButtonLabel={t('common.done')}
         placeholderTextColor={colours.textSecondary}
         returnKeyType={inputProps.multiline ? 'default' : 'done'}
         onFocus={() => setIsFocused(true)}

@@ -37,7 +37,8 @@ export const preflight = {
     haptic: {
       label: 'Vibration',
       question: 'Hast du zwei Vibrationen gespürt?',
-      advice: 'Prüfe, ob die Vibration in den Systemeinstellungen an ist.',
+      advice:
+        'Prüfe in den Systemeinstellungen, ob die Vibration an und der Energiesparmodus aus ist.',
     },
     audio: {
       label: 'Ton',

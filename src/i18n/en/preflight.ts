@@ -34,7 +34,7 @@ export const preflight = {
     haptic: {
       label: 'Vibration',
       question: 'Did you feel two buzzes?',
-      advice: 'Check that vibration is on in your phone’s settings.',
+      advice: 'Check that vibration is on and battery saving is off in your phone’s settings.',
     },
     audio: {
       label: 'Tone',

@@ -37,7 +37,8 @@ export const preflight = {
     haptic: {
       label: 'Vibración',
       question: '¿Notaste dos vibraciones?',
-      advice: 'Comprueba que la vibración está activada en los ajustes del teléfono.',
+      advice:
+        'Comprueba en los ajustes del teléfono que la vibración está activada y el ahorro de batería no.',
     },
     audio: {
       label: 'Tono',

@@ -35,7 +35,8 @@ export const preflight = {
     haptic: {
       label: 'Vibration',
       question: 'Avez-vous senti deux vibrations ?',
-      advice: 'Vérifiez que la vibration est activée dans les réglages du téléphone.',
+      advice:
+        'Vérifiez dans les réglages du téléphone que la vibration est activée et l’économie d’énergie désactivée.',
     },
     audio: {
       label: 'Son',

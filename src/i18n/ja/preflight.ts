@@ -34,7 +34,7 @@ export const preflight = {
     haptic: {
       label: '振動',
       question: '2回の振動を感じましたか？',
-      advice: '端末の設定で振動がオンか確認してください。',
+      advice: '端末の設定で、振動がオン、省電力モードがオフか確認してください。',
     },
     audio: {
       label: '音',

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { TEXT_STYLES } from '../../components/AppText';
 import { bindDraftField } from '../../components/bindDraftField';
 import { TextField } from '../../components/TextField';
@@ -19,7 +20,8 @@ export const TitleField = observer(function TitleField({
     <TextField
       label={t('editor.title')}
       editable={editedTalk.isEditable}
-      selectTextOnFocus
+      // Android would select the text again when it wraps onto a new line.
+      selectTextOnFocus={Platform.OS !== 'android'}
       multiline
       scrollEnabled={false}
       returnKeyType="done"

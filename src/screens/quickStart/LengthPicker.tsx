@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { AppText, TEXT_STYLES } from '../../components/AppText';
@@ -21,6 +21,7 @@ type LengthPickerProps = { text: string; onChangeText: (text: string) => void };
 
 export function LengthPicker({ text, onChangeText }: LengthPickerProps): ReactElement {
   const { t } = useTranslation();
+  const labelId = useId();
   const styles = useStyles();
   const targetSec = parseQuickStartLength(text);
   const minutes = (targetSec ?? 0) / 60;
@@ -36,10 +37,13 @@ export function LengthPicker({ text, onChangeText }: LengthPickerProps): ReactEl
         />
         <TextInput
           aria-label={t('quickStart.minutesLabel')}
+          aria-labelledby={labelId}
           value={text}
           onChangeText={onChangeText}
           keyboardType="number-pad"
           returnKeyType="done"
+          inputAccessoryViewButtonLabel={t('common.done')}
+          disableFullscreenUI
           selectTextOnFocus
           allowFontScaling={false}
           style={[TEXT_STYLES.display, styles.input]}
@@ -59,7 +63,7 @@ export function LengthPicker({ text, onChangeText }: LengthPickerProps): ReactEl
           })}
         </AppText>
       ) : (
-        <AppText aria-hidden colour="textSecondary" style={styles.caption}>
+        <AppText id={labelId} colour="textSecondary" style={styles.caption}>
           {t('quickStart.minutesLabel')}
         </AppText>
       )}

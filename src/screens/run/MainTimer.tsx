@@ -21,7 +21,6 @@ const TimerDigits = observer(function TimerDigits({
     <Text
       role="timer"
       numberOfLines={1}
-      adjustsFontSizeToFit
       allowFontScaling={false}
       style={[
         styles.digits,
@@ -46,7 +45,9 @@ export function MainTimer({
       onPress={onPress}
       style={{ width, height }}
     >
-      <View style={[styles.lineBox, { top: -height, bottom: -height }]}>
+      <View
+        style={[styles.lineBox, { top: -height, bottom: -height, left: -width, right: -width }]}
+      >
         <TimerDigits {...digitsProps} />
       </View>
     </Touchable>
@@ -54,11 +55,9 @@ export function MainTimer({
 }
 
 const styles = StyleSheet.create({
-  // A text line is much taller than its digits, so it overflows the box instead of being clipped.
+  // A line is taller than its digits, and wider with Bold Text. It overflows and is never clipped.
   lineBox: {
     position: 'absolute',
-    left: 0,
-    right: 0,
     justifyContent: 'center',
     pointerEvents: 'none',
   },

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '28%',
+    minWidth: 80,
     justifyContent: 'center',
     minHeight: MIN_RUN_TOUCH_SIZE,
     paddingHorizontal: SPACING.xs,

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useMemo, type ReactElement } from 'react';
@@ -21,6 +21,7 @@ const PANELS = { options: OptionsPanel, recovery: RecoveryPanel };
 
 export const RunView = observer(function RunView({ run }: { run: CurrentRun }): ReactElement {
   const stores = useStores();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const screenStore = useMemo(() => new RunScreenStore(run, stores), [run, stores]);
@@ -51,7 +52,7 @@ export const RunView = observer(function RunView({ run }: { run: CurrentRun }): 
   const Panel = openPanel && PANELS[openPanel];
   return (
     <ZonePaletteContext value={palette}>
-      <StatusBar style={palette.isDark ? 'light' : 'dark'} hidden={isLandscape} />
+      {isFocused && <StatusBar style={palette.isDark ? 'light' : 'dark'} hidden={isLandscape} />}
       <View
         testID="run-screen"
         style={[styles.screen, padding, { backgroundColor: palette.background }]}
