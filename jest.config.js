@@ -7,7 +7,10 @@ function createPlatformProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsoleOutput.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/failOnConsoleOutput.ts',
+      '<rootDir>/test/support/reduceRenderOverhead.ts',
+    ],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
@@ -24,6 +27,8 @@ const PLATFORM_TESTS = [
 ];
 
 module.exports = {
+  // The default leaves one core idle, which on two cores means no parallelism.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {
