@@ -1,3 +1,4 @@
+import { runInThisContext } from 'node:vm';
 import { resolveFinishTime } from './resolveFinishTime';
 
 function getWallMs(hour, minute, second = 0) {
@@ -20,4 +21,26 @@ test.each([
   ['a time 181 minutes away', { hour: 13, minute: 1 }, getWallMs(10, 0), 'tooFar'],
 ])('refuses %s', (_, timeOfDay, wallMs, expectedReason) => {
   expect(resolveFinishTime(timeOfDay, wallMs)).toEqual({ ok: false, reason: expectedReason });
+});
+
+describe('at a change of daylight saving time in New York', () => {
+  // Jest gives a test a copy of `process.env`, whose `TZ` has no effect on `Date`.
+  const environment = runInThisContext('process.env');
+  const machineTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+  beforeAll(() => {
+    environment.TZ = 'America/New_York';
+  });
+
+  afterAll(() => {
+    environment.TZ = machineTimeZone;
+  });
+
+  test.each([
+    ['2027-11-07T01:50-04:00', { hour: 1, minute: 10 }],
+    ['2027-11-07T01:10-05:00', { hour: 1, minute: 30 }],
+    ['2027-03-14T01:50-05:00', { hour: 3, minute: 10 }],
+  ])('returns 20 minutes from %s to %j', (timestamp, timeOfDay) => {
+    expect(resolveFinishTime(timeOfDay, Date.parse(timestamp)).targetSec).toBe(1200);
+  });
 });
