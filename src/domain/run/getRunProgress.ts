@@ -60,9 +60,14 @@ function getPlannedSectionEndMs(replay: Replay): number {
   return getSectionStartMs(replay) + section.plannedSec * 1000;
 }
 
-function applyAutoAdvance(runPlan: RunPlan, replay: Replay, elapsedMs: number): Replay {
-  const isLastSection = replay.endedMarks.length === replay.sections.length - 1;
-  if (!runPlan.autoAdvance || replay.state === 'ended' || isLastSection) return replay;
+/** Advances no further than to the section at `maxIndex`. */
+function applyAutoAdvance(
+  runPlan: RunPlan,
+  replay: Replay,
+  elapsedMs: number,
+  maxIndex = replay.sections.length - 1,
+): Replay {
+  if (!runPlan.autoAdvance || replay.endedMarks.length >= maxIndex) return replay;
   const plannedEndMs = getPlannedSectionEndMs(replay);
   if (elapsedMs < plannedEndMs) return replay;
 
@@ -71,7 +76,7 @@ function applyAutoAdvance(runPlan: RunPlan, replay: Replay, elapsedMs: number): 
     ...endCurrentSection(replay, plannedEndMs),
     autoAdvancedSectionIds: [...replay.autoAdvancedSectionIds, sectionId],
   };
-  return applyAutoAdvance(runPlan, advancedReplay, elapsedMs);
+  return applyAutoAdvance(runPlan, advancedReplay, elapsedMs, maxIndex);
 }
 
 function findSectionIndex(replay: Replay, sectionId: string): number {
@@ -106,6 +111,13 @@ function isEventIgnored(replay: Replay, event: EffectiveEvent): boolean {
     : replay.state === 'ended';
 }
 
+/** Only a mark continues an ended run, so auto-advance must leave that mark's section open. */
+function getMaxAdvanceIndex(replay: Replay, event: EffectiveEvent): number {
+  return replay.state === 'ended' && 'sectionId' in event
+    ? findSectionIndex(replay, event.sectionId)
+    : replay.sections.length - 1;
+}
+
 function applyEvent(previousReplay: Replay, event: EffectiveEvent): Replay {
   const elapsedMs = Math.max(event.elapsedMs, getSectionStartMs(previousReplay));
   const replay = { ...previousReplay, elapsedMs, lastAppliedEvent: event };
@@ -137,7 +149,8 @@ function replayEvents(runPlan: RunPlan, events: readonly RunEvent[]): Replay {
     lastAppliedEvent: null,
   };
   for (const event of getEffectiveEvents(events)) {
-    const advancedReplay = applyAutoAdvance(runPlan, replay, event.elapsedMs);
+    const maxIndex = getMaxAdvanceIndex(replay, event);
+    const advancedReplay = applyAutoAdvance(runPlan, replay, event.elapsedMs, maxIndex);
     if (!isEventIgnored(advancedReplay, event)) replay = applyEvent(advancedReplay, event);
   }
   return replay;

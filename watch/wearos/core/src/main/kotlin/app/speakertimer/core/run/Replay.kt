@@ -22,7 +22,8 @@ fun getRunProgress(runPlan: RunPlan, events: List<RunEvent>, atMs: Long): RunPro
 private fun replayEvents(runPlan: RunPlan, events: List<RunEvent>): Replay {
     var replay = Replay(runPlan.autoAdvance, runPlan.targetSec, runPlan.sections)
     for (event in getEffectiveEvents(events)) {
-        val advancedReplay = replay.applyAutoAdvance(event.elapsedMs)
+        val maxIndex = replay.getMaxAdvanceIndex(event)
+        val advancedReplay = replay.applyAutoAdvance(event.elapsedMs, maxIndex)
         if (!advancedReplay.isEventIgnored(event)) replay = advancedReplay.applyEvent(event)
     }
     return replay
@@ -59,18 +60,25 @@ private data class Replay(
         return maxOf(currentElapsedMs, plannedSectionEndMs) + upcomingSec * 1000
     }
 
-    fun applyAutoAdvance(currentElapsedMs: Long): Replay {
-        val canAdvance = autoAdvance && state != RunState.ENDED && currentIndex < sections.lastIndex
+    /** Advances no further than to the section at [maxIndex]. */
+    fun applyAutoAdvance(currentElapsedMs: Long, maxIndex: Int = sections.lastIndex): Replay {
+        val canAdvance = autoAdvance && currentIndex < maxIndex
         if (!canAdvance || currentElapsedMs < plannedSectionEndMs) return this
         return endCurrentSection(plannedSectionEndMs)
             .copy(autoAdvancedSectionIds = autoAdvancedSectionIds + currentMark.sectionId)
-            .applyAutoAdvance(currentElapsedMs)
+            .applyAutoAdvance(currentElapsedMs, maxIndex)
     }
 
     // A mark for a later section applies after `end`: the speaker continued on the other device.
     fun isEventIgnored(event: RunEvent): Boolean = when (event) {
         is RunEvent.SectionEnd -> findSectionIndex(event.sectionId) < currentIndex
         else -> state == RunState.ENDED
+    }
+
+    /** Only a mark continues an ended run, so auto-advance must leave that mark's section open. */
+    fun getMaxAdvanceIndex(event: RunEvent): Int = when {
+        state == RunState.ENDED && event is RunEvent.SectionEnd -> findSectionIndex(event.sectionId)
+        else -> sections.lastIndex
     }
 
     fun applyEvent(event: RunEvent): Replay {
