@@ -17,7 +17,7 @@ const NUMBER_OR_RANGE = new RegExp(String.raw`^~?[\d.,]+(?:${RANGE_SEPARATOR}[\d
 export function applyTableHeaders(lines: readonly string[]): string[] {
   let headers: string[] | null = null;
   return lines.map((line, index) => {
-    if (line[0] !== '|') {
+    if (!line.startsWith('|')) {
       headers = null;
     } else if (DELIMITER_ROW.test(line)) {
       const cells = splitCells(lines[index - 1] ?? '');

@@ -7,8 +7,8 @@ export function extractTime(text: string): TimedText {
   if (isBracketed(text)) {
     // In `[Opening — 10 s]` the name is also inside the bracket.
     const content = text.slice(1, -1).trim();
-    const timedContent = removeTimes(content, findTime);
-    if (timedContent.time && !isStageDirection(content)) return timedContent;
+    const { name, time } = removeTimes(content, findTime);
+    if (time && !isStageDirection(content)) return { text, name, time };
   }
   return removeTimes(text, findTime);
 }

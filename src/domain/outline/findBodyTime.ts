@@ -1,6 +1,4 @@
-import { extractTime } from './extractTime';
 import { isBracketed } from './findBracketedTime';
-import { getLineText } from './getLineText';
 import type { TimeNotation } from './parseTimeNotation';
 import type { OutlineLine } from './readOutlineLines';
 
@@ -11,9 +9,8 @@ export function findBodyTime(bodyLines: readonly OutlineLine[]): TimeNotation | 
 }
 
 function parseTimeOnlyLine(line: OutlineLine | undefined): TimeNotation | null {
-  if (!line?.hasPossibleTime) return null;
-  const text = getLineText(line.markdown);
-  const { name, time } = extractTime(text);
+  if (!line?.timedText) return null;
+  const { text, name, time } = line.timedText;
   return name === '' || isBracketed(text) ? time : null;
 }
 

@@ -3,6 +3,7 @@ import { extractTime } from './extractTime';
 import { findBracketedTime } from './findBracketedTime';
 import { getLineText } from './getLineText';
 import { groupByKey } from './groupByKey';
+import { mayContainTime } from './mayContainTime';
 import { parseTimeNotation, type TimeNotation } from './parseTimeNotation';
 import type { OutlineLine } from './readOutlineLines';
 import { TIME, TIME_PREFIX } from './timePatterns';
@@ -52,7 +53,7 @@ export function findCommentTimes(lines: readonly OutlineLine[]): Map<number, Tim
 
 /** The first line of a comment can have text beside its time. A later line needs a label or no text. */
 function parseCommentLine(line: OutlineLine, previousLine?: OutlineLine): TimeNotation | null {
-  if (!line.hasPossibleTime) return null;
+  if (!mayContainTime(line.markdown)) return null;
   if (line.label) return line.label.kind === 'total' ? null : line.label.time;
 
   const text = foldFullWidth(getLineText(line.markdown.replace('-->', '')));

@@ -23,7 +23,7 @@ const TRAILING_TIME = new RegExp(
 type CandidateLine = {
   lineIndex: number;
   markdown: string;
-  hasPossibleTime: boolean;
+  timedText: OutlineLine['timedText'];
   level: number;
   /** Equal for the items of one list. */
   listId: number;
@@ -41,11 +41,10 @@ export function findLineHeadings(
   markdownHeadingCount: number,
 ): LineHeadings {
   const candidateLines = getCandidateLines(lines);
-  const timedLines = findTimedLines(candidateLines);
+  const timedLines = candidateLines.filter((line) => line.timedText).map(createHeading);
   let sectionLines = timedLines.filter(startsSection);
   if (sectionLines.length < MIN_TIMED_LINE_COUNT && markdownHeadingCount <= 1) {
-    const noteLines = bracketTrailingTimes(excludeLines(candidateLines, timedLines));
-    sectionLines = sectionLines.concat(findTimedLines(noteLines).filter(startsSection));
+    sectionLines = sectionLines.concat(findTrailingTimeLines(candidateLines).filter(startsSection));
   }
 
   const hasMarkdownHeadings = markdownHeadingCount > 0;
@@ -67,13 +66,13 @@ function getCandidateLines(lines: readonly OutlineLine[]): CandidateLine[] {
   );
   const candidateLines: CandidateLine[] = [];
   let listId = 0;
-  lines.forEach(({ kind, markdown, hasPossibleTime, label }, lineIndex) => {
+  lines.forEach(({ kind, markdown, timedText, label }, lineIndex) => {
     if (kind === 'heading') listId += 1;
     if (kind !== 'text' || label?.isAtLineStart) return;
     if (getIndentWidth(markdown) > minIndentWidth + 1) return;
     const level = getLineLevel(markdown);
     if (level !== LIST_ITEM_LEVEL) listId += 1;
-    candidateLines.push({ lineIndex, markdown, hasPossibleTime, level, listId });
+    candidateLines.push({ lineIndex, markdown, timedText, level, listId });
   });
   return candidateLines;
 }
@@ -88,25 +87,22 @@ function getLineLevel(markdown: string): number {
   return TABLE_LINE.test(markdown) ? TABLE_ROW_LEVEL : PLAIN_LINE_LEVEL;
 }
 
-function findTimedLines(lines: readonly CandidateLine[]): Heading[] {
-  return lines
-    .filter((line) => line.hasPossibleTime)
-    .map(createHeading)
-    .filter((heading) => heading.time);
-}
-
 /** A position alone on a line starts a section; a length alone is a stage direction. */
 function startsSection({ name, time }: Heading): boolean {
   return name !== '' || time?.lengthSec === undefined || time.span !== undefined;
 }
 
 /** Plain notes often omit the separator: `Intro 2 min`. `Set up in 2 min` does not qualify. */
-function bracketTrailingTimes(lines: readonly CandidateLine[]): CandidateLine[] {
+function findTrailingTimeLines(lines: readonly CandidateLine[]): Heading[] {
   return lines
     .filter(
-      ({ markdown }) => markdown.length <= MAX_NOTE_LINE_LENGTH && TRAILING_TIME.test(markdown),
+      ({ markdown, timedText }) =>
+        !timedText && markdown.length <= MAX_NOTE_LINE_LENGTH && TRAILING_TIME.test(markdown),
     )
-    .map((line) => ({ ...line, markdown: line.markdown.replace(TRAILING_TIME, ' ($1)') }));
+    .map((line) =>
+      createHeading({ ...line, markdown: line.markdown.replace(TRAILING_TIME, ' ($1)') }),
+    )
+    .filter((heading) => heading.time);
 }
 
 /** When no kind of line is frequent enough to be the outline by itself, all kinds form one. */
@@ -149,16 +145,7 @@ function findNumberedLines(lines: readonly CandidateLine[]): Heading[] {
   return headings.length >= MIN_NUMBERED_LINE_COUNT ? headings : [];
 }
 
-function excludeLines(
-  lines: readonly CandidateLine[],
-  headings: readonly Heading[],
-): CandidateLine[] {
-  const excludedIndexes = new Set(headings.map((heading) => heading.lineIndex));
-  return lines.filter((line) => !excludedIndexes.has(line.lineIndex));
-}
-
-function createHeading({ lineIndex, level, markdown }: CandidateLine): Heading {
-  const text = getLineText(markdown);
-  const { name, time } = extractTime(text);
+function createHeading({ lineIndex, level, markdown, timedText }: CandidateLine): Heading {
+  const { text, name, time } = timedText ?? extractTime(getLineText(markdown));
   return { lineIndex, level, text, name, time };
 }

@@ -24,6 +24,8 @@ export function findRecurringTimes(
 
   for (const [level, siblings] of groupByKey(timedHeadings, (heading) => heading.level)) {
     const parents = parentHeadings.filter((heading) => heading.level < level);
+    // A majority with one line per parent cannot exist among this many lines.
+    if (siblings.length >= 2 * parents.length) continue;
     const children = findChildren(parents, siblings);
     const recurringChildren =
       level > MAX_MARKDOWN_LEVEL

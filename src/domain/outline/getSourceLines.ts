@@ -12,16 +12,17 @@ const DOTTED_CLOCK = String.raw`(0?[6-9]|1\d|2[0-3])\.([0-5][05])`;
 /** Matches `9.00–9.30` at the start of a line, where it is not a range of decimal numbers. */
 const LEADING_DOTTED_SPAN = new RegExp(
   String.raw`^([-#*| ]{0,9})${DOTTED_CLOCK} ?[-–] ?${DOTTED_CLOCK}(?!\d| ?min)`,
-  'gm',
 );
 
 /** Splits `text` into lines of valid Markdown, each of which can be read without the others. */
 export function getSourceLines(text: string): string[] {
-  const lines = splitLines(text.replace(LEADING_DOTTED_SPAN, '$1$2:$3–$4:$5'));
-  const contentLines = removeFrontMatter(removeCommonIndent(lines));
-  return applyTableHeaders(
-    contentLines.map((line) => line && insertSpaceAfterHashes(limitLineLength(line))),
-  );
+  const lines = removeFrontMatter(removeCommonIndent(splitLines(text)));
+  return applyTableHeaders(lines.map((line) => line && normalizeLine(line)));
+}
+
+function normalizeLine(line: string): string {
+  const markdown = insertSpaceAfterHashes(limitLineLength(line));
+  return markdown.includes('.') ? markdown.replace(LEADING_DOTTED_SPAN, '$1$2:$3–$4:$5') : markdown;
 }
 
 function splitLines(text: string): string[] {

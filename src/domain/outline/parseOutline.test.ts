@@ -240,6 +240,12 @@ describe('recurring time lines', () => {
     ]);
   });
 
+  test('leaves the recurring line out of the cue', () => {
+    const body = '**Narration (1 min)**\n\nLook up.';
+
+    expect(parseLines('# A', body, '# B', body, '# C', body).headings[0].cue).toBe('Look up.');
+  });
+
   test('keeps subheadings with different names as the sections', () => {
     const outline = parseLines(
       '# A',

@@ -1,10 +1,12 @@
 import type { Token } from 'markdown-it';
 import { getElement } from '../getElement';
-import { createMarkdownParser } from './createMarkdownParser';
+import { extractTime } from './extractTime';
+import { getLineText } from './getLineText';
 import { getSourceLines } from './getSourceLines';
 import { mayContainTime } from './mayContainTime';
+import { parseMarkdownBlocks } from './parseMarkdownBlocks';
 import { parseTimeLabel, type TimeLabel } from './parseTimeLabel';
-import { TIME } from './timePatterns';
+import type { TimedText } from './removeTimes';
 
 export type OutlineLine = {
   kind: 'heading' | 'text' | 'comment' | 'html';
@@ -15,23 +17,15 @@ export type OutlineLine = {
   slideIndex: number;
   /** The inline content of a heading, or the whole source line otherwise. */
   markdown: string;
-  /** False for a heading, whose time is read with its name. */
-  hasPossibleTime: boolean;
   label: TimeLabel | null;
+  /** `null` for a line without a time, and for a heading, a comment or a label line. */
+  timedText: TimedText | null;
 };
-
-const POSSIBLE_UNDERLINE = /[-=][ \t]*$/m;
-
-const fullParser = createMarkdownParser();
-// The rule for underlined headings scans every paragraph a second time.
-const parserWithoutUnderlines = createMarkdownParser().disable('lheading');
-
-const NAME_COLON_TIME = new RegExp(String.raw`^[^:]{1,60}:[* ]{1,4}${TIME}$`, 'i');
 
 /** Returns the headings and non-empty lines of `text`, without code fences and front matter. */
 export function readOutlineLines(text: string): OutlineLine[] {
   const sourceLines = getSourceLines(text);
-  const tokens = parseBlocks(sourceLines.join('\n'));
+  const tokens = parseMarkdownBlocks(sourceLines.join('\n'));
 
   const lines: OutlineLine[] = [];
   let slideIndex = 0;
@@ -44,28 +38,37 @@ export function readOutlineLines(text: string): OutlineLine[] {
       const level = Number(getElement(tokens, tokenIndex - 1).tag[1]);
       const markdown = token.content;
       const lineNumber = startLine;
-      lines.push({
-        kind,
-        level,
-        lineNumber,
-        slideIndex,
-        markdown,
-        hasPossibleTime: false,
-        label: null,
-      });
+      lines.push({ kind, level, lineNumber, slideIndex, markdown, label: null, timedText: null });
       return;
     }
     for (let lineNumber = startLine; lineNumber < endLine; lineNumber++) {
       const markdown = getElement(sourceLines, lineNumber).trimEnd();
-      if (markdown === '') continue;
-      const hasPossibleTime = mayContainTime(markdown);
-      const label = hasPossibleTime ? parseTimeLabel(markdown) : null;
-      lines.push({ kind, level: 0, lineNumber, slideIndex, markdown, hasPossibleTime, label });
+      if (markdown !== '') lines.push(createLine(kind, lineNumber, slideIndex, markdown));
     }
   });
   return lines.map((line, index) =>
-    line.label?.canBeName && isAmongNamedTimes(lines, index) ? { ...line, label: null } : line,
+    line.label?.canBeName && isAmongNamedTimes(lines, index)
+      ? { ...line, label: null, timedText: parseTimedText(line.markdown) }
+      : line,
   );
+}
+
+function parseTimedText(markdown: string): TimedText | null {
+  const timedText = extractTime(getLineText(markdown));
+  return timedText.time ? timedText : null;
+}
+
+function createLine(
+  kind: OutlineLine['kind'],
+  lineNumber: number,
+  slideIndex: number,
+  markdown: string,
+): OutlineLine {
+  const hasPossibleTime = mayContainTime(markdown);
+  const label = hasPossibleTime ? parseTimeLabel(markdown) : null;
+  const canBeTimed = hasPossibleTime && kind !== 'comment' && !label?.isAtLineStart;
+  const timedText = canBeTimed ? parseTimedText(markdown) : null;
+  return { kind, level: 0, lineNumber, slideIndex, markdown, label, timedText };
 }
 
 /** Returns `null` for a token that holds no lines to read. */
@@ -78,8 +81,7 @@ function getLineKind({ type, content }: Token, previousToken?: Token): OutlineLi
 
 /** Detects `## Total: 10 min`, and a paragraph with a `Timing:` line directly above `---`. */
 function isLabelHeading(content: string, markup: string): boolean {
-  if (markup === '-')
-    return content.split('\n').some((line) => isEvidentLabel(parseTimeLabel(line)));
+  if (markup === '-') return content.split('\n').map(parseTimeLabel).some(isEvidentLabel);
   const label = parseTimeLabel(content);
   return isEvidentLabel(label) && label?.kind !== 'time';
 }
@@ -94,18 +96,9 @@ function isAmongNamedTimes(lines: readonly OutlineLine[], index: number): boolea
   const namedTimes = lines
     .slice(Math.max(index - 2, 0), index + 3)
     .filter(
-      (line) =>
-        !line.label &&
-        line.hasPossibleTime &&
-        Math.abs(line.lineNumber - lineNumber) <= 2 &&
-        NAME_COLON_TIME.test(line.markdown),
+      ({ timedText, lineNumber: otherLineNumber }) =>
+        timedText?.text.startsWith(`${timedText.name}:`) &&
+        Math.abs(otherLineNumber - lineNumber) <= 2,
     );
   return namedTimes.length >= 2;
-}
-
-function parseBlocks(source: string): Token[] {
-  const parser = POSSIBLE_UNDERLINE.test(source) ? fullParser : parserWithoutUnderlines;
-  const tokens: Token[] = [];
-  parser.block.parse(source, parser, {}, tokens);
-  return tokens;
 }

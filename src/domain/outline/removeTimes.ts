@@ -2,7 +2,8 @@ import { foldFullWidth } from '../text/foldFullWidth';
 import { mayContainTime } from './mayContainTime';
 import type { TimeNotation } from './parseTimeNotation';
 
-export type TimedText = { name: string; time: TimeNotation | null };
+/** `name` is what remains of `text` without `time`. */
+export type TimedText = { text: string; name: string; time: TimeNotation | null };
 
 /** `start` and `end` enclose the time with its brackets or separators. */
 export type TimeMatch = { time: TimeNotation; start: number; end: number; replacement: string };
@@ -27,7 +28,7 @@ export function removeTimes(
     time = time ? Object.assign(match.time, time) : match.time;
     name = removeMatch(name, match);
   }
-  return { name, time };
+  return { text, name, time };
 }
 
 /** A position complements a length. A second length is part of the name: `Build: 3 s (2 min)`. */
