@@ -2,6 +2,7 @@ import { createRunEvent } from '../../src/domain/run/createRunEvent';
 import { getCurrentZone } from '../../src/domain/run/getCurrentZone';
 import { getDueSignal } from '../../src/domain/run/getDueSignal';
 import { getRunProgress } from '../../src/domain/run/getRunProgress';
+import { getTickDelayMs } from '../../src/domain/run/getTickDelayMs';
 import { getUndoableEvent } from '../../src/domain/run/getUndoableEvent';
 import { formatCountdown } from '../../src/domain/time/formatCountdown';
 import { getIntervalMs } from '../../src/domain/time/getIntervalMs';
@@ -32,6 +33,7 @@ test.each(progressFixture.cases)('progress: $name', ({ plan, events, atMs, expec
     ...progress,
     zoneLevel: getCurrentZone(runPlan.zones, progress.remainingMs).level,
     undoableEventId: getUndoableEvent(progress, atMs)?.id ?? null,
+    tickDelayMs: getTickDelayMs(runPlan, progress),
   }).toMatchObject(expected);
 });
 

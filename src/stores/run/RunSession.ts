@@ -2,6 +2,7 @@ import { action, computed, makeObservable, observable, observableRef } from 'mob
 import type { RecoveryPlan } from '../../domain/run/createRecoveryPlan';
 import { createRunEvent, type RunCommand } from '../../domain/run/createRunEvent';
 import { getRunProgress, type RunProgress } from '../../domain/run/getRunProgress';
+import { getTickDelayMs } from '../../domain/run/getTickDelayMs';
 import { getUndoableEvent, UNDO_TIMEOUT_MS } from '../../domain/run/getUndoableEvent';
 import type { Run } from '../../domain/run/Run';
 import type { RunAnchor } from '../../domain/run/RunAnchor';
@@ -85,14 +86,14 @@ export class RunSession {
     return Math.floor(this.services.clock.getReading().monotonicMs - this.startMonotonicMs);
   }
 
-  /** Returns the delay to the next whole second of `elapsedMs` or to the expiry of Undo. */
+  /** Returns the delay to the next change of a figure or to the expiry of Undo. */
   getTickDelayMs(): number | null {
-    const { state, elapsedMs } = this.progress;
+    const { state, plan, progress } = this;
     // An `end` from the watch can arrive after its Undo has expired. One more tick closes the run.
     if (state === 'ended' && !this.undoableEvent) return 1000;
-    const nextSecondAtMs = state === 'running' ? this.atMs + 1000 - (elapsedMs % 1000) : Infinity;
+    const changeAtMs = state === 'running' ? this.atMs + getTickDelayMs(plan, progress) : Infinity;
     const undoExpiryAtMs = (this.undoableEvent?.atMs ?? Infinity) + UNDO_TIMEOUT_MS;
-    const tickAtMs = Math.min(nextSecondAtMs, undoExpiryAtMs);
+    const tickAtMs = Math.min(changeAtMs, undoExpiryAtMs);
     return tickAtMs === Infinity ? null : Math.max(0, tickAtMs - this.readAtMs());
   }
 

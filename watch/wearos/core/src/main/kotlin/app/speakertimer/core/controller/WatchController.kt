@@ -5,6 +5,7 @@ import app.speakertimer.core.protocol.encodeWatchMessage
 import app.speakertimer.core.run.RunState
 import app.speakertimer.core.sync.WatchCore
 import app.speakertimer.core.sync.WatchInput
+import app.speakertimer.core.time.ClockReading
 import app.speakertimer.core.view.WatchViewState
 import app.speakertimer.core.view.createViewState
 import java.io.File
@@ -91,7 +92,7 @@ class WatchController(
         val now = platform.readClock()
         val viewState = createViewState(core.state, hasStorageError, now)
         publishedState.value = PublishedState(viewState, createOngoingRun(core.state, now))
-        scheduleTick(viewState)
+        scheduleTick(now)
     }
 
     private fun sendMessage(message: WatchMessage) {
@@ -110,13 +111,19 @@ class WatchController(
         }
     }
 
-    private fun scheduleTick(viewState: WatchViewState) {
+    private fun getTickDelayMs(now: ClockReading): Long {
+        val run = core.state.getCurrentRun(now) ?: return TICK_INTERVAL_MS
+        val progress = run.getProgress(now)
+        if (progress.state != RunState.RUNNING) return TICK_INTERVAL_MS
+        return progress.getTickDelayMs(run.plan)
+    }
+
+    private fun scheduleTick(now: ClockReading) {
         tickJob?.cancel()
         val isRetrying = hasSentMessage && core.isRetryScheduled
         if (!isInUse && !isRetrying) return
-        val elapsedMs = viewState.run?.takeIf { it.state == RunState.RUNNING }?.elapsedMs ?: 0
         tickJob = scope.launch {
-            delay(TICK_INTERVAL_MS - elapsedMs % TICK_INTERVAL_MS)
+            delay(getTickDelayMs(now))
             handleInputs(WatchInput.Tick)
         }
     }

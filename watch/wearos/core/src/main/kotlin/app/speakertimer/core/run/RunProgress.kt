@@ -58,6 +58,17 @@ data class RunProgress(
         get() = sections.getOrNull(sectionIndex + 1)
             ?.takeIf { !it.speaker.isNullOrEmpty() && it.speaker != section.speaker }
 
+    /**
+     * Returns the running time until the next whole second or automatic advance. The debounce of
+     * Next starts at that advance, so the display must not show it any later.
+     */
+    fun getTickDelayMs(runPlan: RunPlan): Long {
+        val secondDelayMs = 1000 - elapsedMs % 1000
+        val unusedMs = marks.last().startedAtMs + section.plannedSec * 1000 - elapsedMs
+        if (!runPlan.autoAdvance || unusedMs <= 0) return secondDelayMs
+        return minOf(secondDelayMs, unusedMs)
+    }
+
     /** Returns the last applied event while Undo is offered for it at [atMs]. */
     fun getUndoableEvent(atMs: Long): RunEvent? = when (val event = lastAppliedEvent) {
         is RunEvent.SectionEnd, is RunEvent.End, is RunEvent.AdjustTarget ->
