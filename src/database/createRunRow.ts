@@ -1,4 +1,5 @@
 import { getRunResult } from '../domain/results/getRunResult';
+import { isSpeakingTime } from '../domain/results/resultSamples';
 import type { Run } from '../domain/run/Run';
 import type { RunAnchor } from '../domain/run/RunAnchor';
 import type { RunPlan } from '../domain/run/RunPlan';
@@ -11,7 +12,6 @@ function removeCues(plan: RunPlan): RunPlan {
 /** Adds the derived columns to `run`. A finished run is stored without its cue text. */
 export function createRunRow(run: Run, anchor: RunAnchor | null): typeof runs.$inferSelect {
   const { state, durationSec, targetSec, sections } = getRunResult(run);
-  const measuredSections = sections.filter(({ status }) => status === 'measured');
   return {
     ...run,
     anchor,
@@ -21,7 +21,7 @@ export function createRunRow(run: Run, anchor: RunAnchor | null): typeof runs.$i
     durationSec,
     targetSec,
     sectionDeltas: Object.fromEntries(
-      measuredSections.map(({ section, deltaSec }) => [section.id, deltaSec]),
+      sections.filter(isSpeakingTime).map(({ section, deltaSec }) => [section.id, deltaSec]),
     ),
   };
 }

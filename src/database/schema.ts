@@ -57,7 +57,7 @@ export const runs = sqliteTable('runs', {
   state: text('state').$type<RunState>().notNull(),
   durationSec: integer('duration_sec').notNull(),
   targetSec: integer('target_sec').notNull(),
-  /** `deltaSec` by section id, for measured sections only. */
+  /** `deltaSec` by section id, for the sections with speaking time. */
   sectionDeltas: text('section_deltas', { mode: 'json' }).$type<Record<string, number>>().notNull(),
 
   anchor: text('anchor', { mode: 'json' }).$type<RunAnchor>(),

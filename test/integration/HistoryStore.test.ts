@@ -60,6 +60,7 @@ describe('statistics', () => {
       { talk: { ...talk, sections: [talk.sections[0]] }, actualSecs: [130], isPartial: true },
       { actualSecs: [500], abandonedAtMs: 600_000 },
       { events: [buildEvent('end', 900_000)] },
+      { actualSecs: [2, 2] },
     ]);
 
     const [{ sections }] = await loadValue(

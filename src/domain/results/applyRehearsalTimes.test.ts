@@ -14,10 +14,17 @@ test.each([
   [[120, 125], 123],
   [[90, 600, 110], 110],
   [[90, 90, 90, 200, 200, 200, 200], 90],
-  [[1], 5],
   [[90_000], 86_400],
 ])('plans the times %j as %i s', (actualSecs, expectedSec) => {
   expect(rehearseSection(actualSecs).section.plannedSec).toBe(expectedSec);
+});
+
+test('plans at least 5 s', () => {
+  expect(rehearseSection([3], { plannedSec: 20 }).section.plannedSec).toBe(5);
+});
+
+test('ignores a time below a tenth of the planned time', () => {
+  expect(rehearseSection([9, 120]).section.plannedSec).toBe(120);
 });
 
 test('moves a default minimum with the planned time', () => {

@@ -29,6 +29,13 @@ test('distinguishes skipped, interrupted and not reached sections', () => {
   expect(getStatuses(buildRun({ talk, events }))).toEqual(['skipped', 'interrupted', 'notReached']);
 });
 
+test.each([
+  [149_000, 'interrupted'],
+  [150_000, 'measured'],
+])('reports the only section of a 300 s talk ended at %i ms as %s', (atMs, expectedStatus) => {
+  expect(getStatuses(buildRun({ events: [buildEvent('end', atMs)] }))).toEqual([expectedStatus]);
+});
+
 test('does not report an automatic mark as measured', () => {
   const run = buildRun({
     talk: { ...talk, autoAdvance: true },

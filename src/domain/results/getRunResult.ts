@@ -3,9 +3,10 @@ import { getRunProgress, type RunProgress } from '../run/getRunProgress';
 import type { Run } from '../run/Run';
 import type { RunSection } from '../run/RunPlan';
 import { floorToSeconds } from '../time/floorToSeconds';
+import { isBelowMinTargetShare } from './getRunOutcome';
 
 /**
- * Only `measured` is speaking time that statistics may use. Auto-advance started or ended an
+ * Statistics use only the times of `measured` sections. Auto-advance started or ended an
  * `automatic` section. An `interrupted` one was current when the run was abandoned or ended early.
  */
 type SectionStatus = 'measured' | 'automatic' | 'interrupted' | 'skipped' | 'notReached';
@@ -34,14 +35,22 @@ export type RunResult = Pick<Run, 'mode' | 'isPartial'> & {
 
 export type ResultTotals = Pick<RunResult, 'state' | 'durationSec' | 'targetSec'>;
 
+/** End in the last section finishes the talk, unless the run is too short to count. */
+function hasEndedEarly(progress: RunProgress): boolean {
+  const { elapsedMs, lastAppliedEvent, sectionIndex, sections, state, targetSec } = progress;
+  if (sectionIndex < sections.length - 1) return true;
+  const totals = { state, durationSec: floorToSeconds(elapsedMs), targetSec };
+  return lastAppliedEvent?.action === 'end' && isBelowMinTargetShare(totals);
+}
+
 function getSectionStatus(progress: RunProgress, index: number): SectionStatus {
   const mark = progress.marks[index];
   if (!mark) return 'notReached';
   if (mark.skipped) return 'skipped';
   const boundingIds = [progress.marks[index - 1]?.sectionId, mark.sectionId];
   if (progress.autoAdvancedSectionIds.some((id) => boundingIds.includes(id))) return 'automatic';
-  const hasEndedEarly = index === progress.sectionIndex && index < progress.sections.length - 1;
-  return mark.endedAtMs === null || hasEndedEarly ? 'interrupted' : 'measured';
+  const isInterrupted = index === progress.sectionIndex && hasEndedEarly(progress);
+  return mark.endedAtMs === null || isInterrupted ? 'interrupted' : 'measured';
 }
 
 // Both ends are floored, so that the sections' times add up to the run's duration.

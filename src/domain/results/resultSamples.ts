@@ -7,13 +7,19 @@ import type { RunResult, SectionResult } from './getRunResult';
 export const RECENT_RESULT_COUNT = 30;
 export const MIN_PATTERN_SAMPLE_COUNT = 3;
 const MAX_SAMPLE_COUNT = 5;
+const MIN_SPEAKING_TIME_SHARE = 0.1;
 
 /** Two runs have comparable totals if they agree in these fields. */
 export type TalkVersion = { targetSec: number; sectionIds: string[] };
 
+/** False also for a section that the user only tapped through. */
+export function isSpeakingTime({ status, section, actualSec }: SectionResult): boolean {
+  return status === 'measured' && actualSec >= section.plannedSec * MIN_SPEAKING_TIME_SHARE;
+}
+
 /** A section that recovery cut was shortened on purpose, so its time is not typical. */
-export function isSectionSample({ status, cutToSec }: SectionResult): boolean {
-  return status === 'measured' && cutToSec === null;
+export function isSectionSample(sectionResult: SectionResult): boolean {
+  return isSpeakingTime(sectionResult) && sectionResult.cutToSec === null;
 }
 
 export function getSectionSamples(
