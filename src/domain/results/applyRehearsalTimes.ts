@@ -1,4 +1,4 @@
-import { getDefaultMinSec } from '../talk/createSection';
+import { getDefaultMinSec, hasDefaultMinimum } from '../talk/createSection';
 import { MAX_DURATION_SEC, MIN_DURATION_SEC, type Section } from '../talk/Talk';
 import { getMedianSec } from './getMedianSec';
 import type { RunResult } from './getRunResult';
@@ -16,8 +16,7 @@ function applyMedian(section: Section, recentResults: readonly RunResult[]): Reh
 
   const medianSec = getMedianSec(samples.map(({ actualSec }) => actualSec));
   const plannedSec = Math.min(Math.max(medianSec, MIN_DURATION_SEC), MAX_DURATION_SEC);
-  const hasDefaultMin = section.minSec === getDefaultMinSec(section.plannedSec);
-  const minSec = hasDefaultMin ? getDefaultMinSec(plannedSec) : section.minSec;
+  const minSec = hasDefaultMinimum(section) ? getDefaultMinSec(plannedSec) : section.minSec;
   return plannedSec < minSec
     ? { section: { ...section, plannedSec: minSec }, exception: 'minimum' }
     : { section: { ...section, plannedSec, minSec }, exception: null };

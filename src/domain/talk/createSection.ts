@@ -6,6 +6,10 @@ export function getDefaultMinSec(plannedSec: number): number {
   return Math.floor(plannedSec / 2);
 }
 
+export function hasDefaultMinimum(section: Pick<Section, 'minSec' | 'plannedSec'>): boolean {
+  return section.minSec === getDefaultMinSec(section.plannedSec);
+}
+
 export function createSection(
   fields: Pick<Section, 'id' | 'name' | 'plannedSec'> & Partial<Section>,
 ): Section {

@@ -1,5 +1,5 @@
 import { formatDuration } from '../time/formatDuration';
-import { getDefaultMinSec } from './createSection';
+import { getDefaultMinSec, hasDefaultMinimum } from './createSection';
 import type { FieldError, FieldResult } from './FieldResult';
 import type { FormResult, FormTexts } from './FormResult';
 import { MAX_CUE_LENGTH, MAX_SECTION_NAME_LENGTH, MAX_SLIDE_NUMBER, type Section } from './Talk';
@@ -68,7 +68,7 @@ export function validateSectionForm(
   }
 
   const hasTypedMinimum = texts.minSec !== undefined && !errors.minSec;
-  if (!hasTypedMinimum && initialValues.minSec === getDefaultMinSec(initialValues.plannedSec)) {
+  if (!hasTypedMinimum && hasDefaultMinimum(initialValues)) {
     values.minSec = getDefaultMinSec(values.plannedSec);
   }
   if (values.minSec > values.plannedSec) {

@@ -16,6 +16,7 @@ import type { RehearsedSection } from '../../domain/results/applyRehearsalTimes'
 import { fitTalkToTarget, type FitResult } from '../../domain/talk/fitTalkToTarget';
 import { sumPlannedSec } from '../../domain/talk/sumPlannedSec';
 import type { Section, Talk } from '../../domain/talk/Talk';
+import { updateDefaultMinimums } from '../../domain/talk/updateDefaultMinimums';
 import { formatDuration } from '../../domain/time/formatDuration';
 import { useAppNavigation } from '../../navigation/routes';
 
@@ -51,7 +52,7 @@ export const RehearsalTimesPreview = observer(function RehearsalTimesPreview({
     // The second tap of a double tap arrives while the sheet closes.
     if (!navigation.isFocused()) return;
     navigation.goBack();
-    talkStore.updateTalk(talk.id, { sections });
+    talkStore.updateTalk(talk.id, { sections: updateDefaultMinimums(talk.sections, sections) });
   }
 
   return (
