@@ -8,7 +8,10 @@ import type { Run } from '../../domain/run/Run';
 import type { RunAnchor } from '../../domain/run/RunAnchor';
 import type { RunEvent } from '../../domain/run/RunEvent';
 import type { RunPlan } from '../../domain/run/RunPlan';
-import { shouldOfferRecovery } from '../../domain/run/shouldOfferRecovery';
+import {
+  getAcknowledgedOverrunSec,
+  shouldOfferRecovery,
+} from '../../domain/run/shouldOfferRecovery';
 import type { Services } from '../../services/Services';
 import type { SavedRunStore } from '../SavedRunStore';
 import { RunFigures } from './RunFigures';
@@ -46,6 +49,7 @@ export class RunSession {
       state: computed,
       undoableEvent: computed,
       timeUpAtMs: computed,
+      acknowledgedOverrunSec: computed,
       isBehindPlan: computed,
       updateTime: action,
       updateRun: action,
@@ -77,8 +81,12 @@ export class RunSession {
     return remainingMs > 0 ? this.atMs + remainingMs : null;
   }
 
+  get acknowledgedOverrunSec(): number {
+    return getAcknowledgedOverrunSec(this.run);
+  }
+
   get isBehindPlan(): boolean {
-    return shouldOfferRecovery(this.progress, this.run.recoveryPlans);
+    return shouldOfferRecovery(this.progress, this.acknowledgedOverrunSec);
   }
 
   /** Reads the clock; `atMs` is stale between ticks, while paused and in the background. */
