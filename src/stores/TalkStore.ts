@@ -1,5 +1,6 @@
 import { action, computed, makeObservable, observableRef } from 'mobx';
 import type { TalkRepository } from '../database/TalkRepository';
+import { talkContentSchema } from '../domain/backup/talkSchemas';
 import { canAddTalk, canEditTalk, getActiveTalks } from '../domain/entitlement/tierRules';
 import { copyTalkContent } from '../domain/talk/copyTalkContent';
 import type { TalkContent } from '../domain/talk/createTalkContent';
@@ -63,9 +64,11 @@ export class TalkStore {
   /** Adds a copy of `content` under new ids. Returns `null` if the quota is used up. */
   addTalk(content: TalkContent): Talk | null {
     if (!this.canAddTalk) return null;
+    // One talk outside this schema would make a restore refuse every later backup.
+    const validContent = talkContentSchema.parse(content);
     const timestamp = this.getTimestamp();
     const talk = {
-      ...copyTalkContent(content, this.services.createId),
+      ...copyTalkContent(validContent, this.services.createId),
       id: this.services.createId(),
       isArchived: false,
       createdAt: timestamp,

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { FakeWatch } from '../../dev/fakes/FakeWatch';
+import { convertPlanToTalk } from '../../src/domain/run/convertPlanToTalk';
 import { createQuickStart } from '../../src/domain/run/createQuickStart';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/Settings';
 import { createStores } from '../../src/stores/createStores';
 import { arbitraryUserData } from '../support/arbitraryUserData';
 import { createBackupText, restoreBackupText } from '../support/backupActions';
 import { buildBackupText } from '../support/buildBackupText';
-import { buildRun, buildSection, buildTalk } from '../support/builders';
+import { buildRun, buildRunPlan, buildSection, buildTalk } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
 import { loadUserData } from '../support/loadUserData';
 
@@ -111,6 +112,15 @@ describe('a backup restored on another phone', () => {
 
     expect(stores.talkStore.activeTalks).toHaveLength(10);
     expect(stores.talkStore.archivedTalks).toHaveLength(60);
+  });
+
+  test('has a talk saved from a partial rehearsal of over 24 hours', async () => {
+    const oldPhone = await launchPhone();
+    oldPhone.stores.talkStore.addTalk(convertPlanToTalk(buildRunPlan({ targetSec: 108_000 })));
+
+    const { stores } = await transferData(oldPhone);
+
+    expect(stores.talkStore.talks).toMatchObject([{ targetSec: 86_400 }]);
   });
 
   test('has the run of a deleted talk under its frozen title', async () => {

@@ -13,9 +13,11 @@ import {
   PRIORITIES,
   ZONE_HAPTIC_PATTERNS,
 } from '../talk/Talk';
+import { replaceLoneSurrogates } from '../text/replaceLoneSurrogates';
 
 export const idSchema = z.string().min(1);
 
+const textSchema = z.string().overwrite(replaceLoneSurrogates);
 const colourSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
 const secondsSchema = z.int().min(0).max(MAX_DURATION_SEC);
 const durationSchema = secondsSchema.min(MIN_DURATION_SEC);
@@ -33,14 +35,14 @@ const zoneSchema = z.union([
 
 export const speakerSchema = z.object({
   id: idSchema,
-  name: z.string().min(1).max(MAX_SPEAKER_NAME_LENGTH),
+  name: textSchema.min(1).max(MAX_SPEAKER_NAME_LENGTH),
   colour: colourSchema,
 });
 
 export const sectionSchema = z
   .object({
     id: idSchema,
-    name: z.string().min(1).max(MAX_SECTION_NAME_LENGTH),
+    name: textSchema.min(1).max(MAX_SECTION_NAME_LENGTH),
     plannedSec: durationSchema,
     minSec: secondsSchema,
     fixed: z.boolean(),
@@ -48,7 +50,7 @@ export const sectionSchema = z
     speakerId: idSchema.nullable(),
     slideFrom: slideNumberSchema,
     slideTo: slideNumberSchema,
-    cue: z.string().max(MAX_CUE_LENGTH).nullable(),
+    cue: textSchema.max(MAX_CUE_LENGTH).nullable(),
   })
   .refine(({ minSec, plannedSec }) => minSec <= plannedSec, { path: ['minSec'] })
   .refine(
@@ -60,7 +62,7 @@ export const sectionSchema = z
 
 /** The limits are those of Pro on both tiers, so that no file loses a field. */
 export const talkContentSchema = z.object({
-  title: z.string().min(1).max(MAX_TITLE_LENGTH),
+  title: textSchema.min(1).max(MAX_TITLE_LENGTH),
   targetSec: durationSchema,
   protectedEndingSectionId: idSchema.nullable(),
   autoAdvance: z.boolean(),

@@ -1,3 +1,4 @@
+import { replaceLoneSurrogates } from '../text/replaceLoneSurrogates';
 import { formatDuration } from '../time/formatDuration';
 import { getDefaultMinSec, hasDefaultMinimum } from './createSection';
 import type { FieldError, FieldResult } from './FieldResult';
@@ -20,7 +21,7 @@ function validateSlide(text: string): FieldResult<number | null> {
 }
 
 function validateCue(text: string): FieldResult<string | null> {
-  const cue = text.trim();
+  const cue = replaceLoneSurrogates(text).trim();
   if (cue.length > MAX_CUE_LENGTH) {
     return { ok: false, error: { code: 'tooLong', maxLength: MAX_CUE_LENGTH } };
   }

@@ -29,6 +29,7 @@ function typeText(draft, field, text) {
 describe('typed fields', () => {
   test.each([
     ['name', '  Q&A\nround ', 'Q&A round'],
+    ['name', '🎤 \uD83C', '🎤 \uFFFD'],
     ['plannedSec', '1,5 min', 90],
     ['minSec', '0', 0],
     ['slideFrom', ' １２ ', 12],
