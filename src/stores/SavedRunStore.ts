@@ -66,7 +66,8 @@ export class SavedRunStore {
     shouldInvalidate: boolean,
   ): void {
     this.unwrittenRuns.set(runId, storedRun);
-    this.writeQueue.enqueueWrite(`run:${runId}`, async () => {
+    // A run that is stored before its talk loses its `talkId`.
+    this.writeQueue.enqueueLastWrite(`run:${runId}`, async () => {
       await (storedRun ? this.repository.saveRun(storedRun) : this.repository.deleteRun(runId));
       if (this.unwrittenRuns.get(runId) === storedRun) this.unwrittenRuns.delete(runId);
       if (shouldInvalidate) this.invalidateResults();

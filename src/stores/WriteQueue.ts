@@ -7,7 +7,8 @@ type Write = () => Promise<void>;
 
 /**
  * Executes database writes in order and retries those that fail. Each write stores or deletes a
- * whole record, so a newer write replaces a pending one with the same key.
+ * whole record, so a newer write replaces a pending one with the same key. A write may refer to
+ * the record of an earlier one, so each write after a failed one is repeated with it.
  */
 export class WriteQueue {
   hasFailedWrites = false;
@@ -23,6 +24,12 @@ export class WriteQueue {
   enqueueWrite(key: string, write: Write): void {
     this.pendingWrites.set(key, write);
     void this.flushWrites();
+  }
+
+  /** As `enqueueWrite`, but `write` does not take the position of the write that it replaces. */
+  enqueueLastWrite(key: string, write: Write): void {
+    this.pendingWrites.delete(key);
+    this.enqueueWrite(key, write);
   }
 
   /** Attempts every pending write now. Resolves to true if all of them succeeded. */
@@ -42,7 +49,7 @@ export class WriteQueue {
     for (const [key, write] of this.pendingWrites) {
       try {
         await write();
-        if (this.pendingWrites.get(key) === write) this.pendingWrites.delete(key);
+        if (!hasFailed && this.pendingWrites.get(key) === write) this.pendingWrites.delete(key);
       } catch (error) {
         hasFailed = true;
         this.logError(`Write ${key}`, error);

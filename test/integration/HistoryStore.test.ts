@@ -4,6 +4,7 @@ import { createStores } from '../../src/stores/createStores';
 import { buildEvent, buildSection, buildTalk } from '../support/builders';
 import { buildRunSeries } from '../support/buildRunSeries';
 import { createTestServices } from '../support/createTestServices';
+import { loadStoredRuns } from '../support/loadStoredRuns';
 
 const ALL_RESULTS = { kind: 'history', filter: EMPTY_RUN_FILTER };
 const talk = buildTalk({ sections: ['a', 'b'].map((id) => buildSection({ id, plannedSec: 100 })) });
@@ -108,6 +109,24 @@ test('the loaded pages of History stay complete after a result is discarded', as
 
   expect(list.summaries).toHaveLength(59);
   stopObserving();
+});
+
+test.each([
+  ['the talk', 'insert into "sections"'],
+  ['both', 'insert'],
+])('a run keeps its new talk after a failed write of %s', async (_description, failingSql) => {
+  await storeRuns([{ talkId: null }]);
+  const storedRun = await stores.savedRunStore.loadRun('run-0');
+  services.sqlDriver.shouldFail = ({ sql }) => sql.startsWith(failingSql);
+  stores.savedRunStore.saveRun(storedRun);
+  const newTalk = stores.talkStore.addTalk(talk);
+  stores.runStore.assignRunToTalk(storedRun.run, newTalk.id);
+  await stores.writeQueue.flushWrites();
+
+  services.sqlDriver.shouldFail = () => false;
+  await stores.writeQueue.flushWrites();
+
+  expect(await loadStoredRuns(services)).toMatchObject([{ talkId: newTalk.id }]);
 });
 
 test('the coach reads no run that came after the result', async () => {
