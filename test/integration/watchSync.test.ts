@@ -72,6 +72,12 @@ async function selectWatch(selectedWatchId) {
   await advanceTime();
 }
 
+/** Returns a function that joins the messages sent from now on, delivered or not. */
+function spyOnSentText() {
+  const sendMessage = jest.spyOn(services.watchTransport, 'sendMessage');
+  return () => sendMessage.mock.calls.map(([, message]) => message).join('\n');
+}
+
 async function loadRun(runId) {
   return (await stores.savedRunStore.loadRun(runId))?.run ?? null;
 }
@@ -250,6 +256,18 @@ describe('a run started on the phone', () => {
     const runId = await startPhoneRun();
 
     expect(watch.storage.runs.map((run) => run.runId)).toEqual([runId]);
+  });
+
+  test('the end of a replaced run is queued for an unreachable watch', async () => {
+    await setUpDevices();
+    await startPhoneRun();
+    await setReachable(false);
+    const getSentText = spyOnSentText();
+
+    preparePhoneRun();
+    await advanceTime();
+
+    expect(getSentText()).toContain('"action":"end"');
   });
 
   test('the phone resumes a run that it ended while the speaker continued on the watch', async () => {

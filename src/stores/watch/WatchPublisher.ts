@@ -46,9 +46,10 @@ export class WatchPublisher {
         { equals: compareStructural },
       ),
       reaction(
-        () => runStore.session?.run,
-        (run, previousRun) => {
-          if (run && run.id === previousRun?.id) this.publishNewEvents(run, previousRun);
+        () => runStore.session && { session: runStore.session, run: runStore.session.run },
+        // One action can add an event to a session and replace that session.
+        (_current, previous) => {
+          if (previous) this.publishNewEvents(previous.session.run, previous.run);
         },
       ),
     ];
