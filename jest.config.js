@@ -1,3 +1,6 @@
+// A zone with daylight saving, and the same one on every machine.
+process.env.TZ = 'Europe/Berlin';
+
 const ES_MODULE_PACKAGES = ['mobx', 'lucide-react-native'];
 
 function createPlatformProject(platform, testMatch) {

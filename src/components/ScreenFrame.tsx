@@ -14,7 +14,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from '../theme/metrics';
 import { SaveFailureBanner } from './SaveFailureBanner';
 
 /** Below this window height, divided by the font scale, the footer scrolls with the content. */
-const MIN_PINNED_FOOTER_HEIGHT = 480;
+const MIN_PINNED_FOOTER_HEIGHT = 350;
 
 type ScreenFrameProps = {
   footer: ReactNode;
@@ -39,18 +39,20 @@ export function ScreenFrame({ footer, renderScrollView }: ScreenFrameProps): Rea
 
   // iOS insets the scroll view by itself. An edge-to-edge Android window is not resized.
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={Platform.OS === 'android'}
-      keyboardVerticalOffset={headerHeight}
-      style={[styles.frame, { paddingLeft: insets.left, paddingRight: insets.right }]}
-    >
-      <View style={styles.column}>{isFocused && <SaveFailureBanner />}</View>
-      {renderScrollView(scrollProps, inlineFooter)}
+    <View style={[styles.frame, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'android'}
+        keyboardVerticalOffset={headerHeight}
+        style={styles.frame}
+      >
+        <View style={styles.column}>{isFocused && <SaveFailureBanner />}</View>
+        {renderScrollView(scrollProps, inlineFooter)}
+      </KeyboardAvoidingView>
       {isFooterPinned && (
         <View style={[styles.column, styles.footer, bottomPadding]}>{footer}</View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -11,11 +11,11 @@ export type FinishTime = {
   result: FinishTimeResult;
 };
 
-/** The state of a `FinishTimeField`, initially `initialDurationSec` from now. */
+/** The state of a `FinishTimeField`, initially the first minute after `initialDurationSec`. */
 export function useFinishTime(initialDurationSec: number): FinishTime {
   const wallMs = useWallMinute();
   const [timeOfDay, setTimeOfDay] = useState(() => {
-    const initialTime = dayjs(wallMs).add(Math.ceil(initialDurationSec / 60), 'minute');
+    const initialTime = dayjs(wallMs).add(Math.ceil(initialDurationSec / 60) + 1, 'minute');
     return { hour: initialTime.hour(), minute: initialTime.minute() };
   });
   return { timeOfDay, setTimeOfDay, result: resolveFinishTime(timeOfDay, wallMs) };

@@ -46,6 +46,9 @@ const DARK_COLOURS: Colours = {
   warningContainer: '#3D3010',
 };
 
+/** Replaces the zone colour, so that a paused timer is recognisable from a distance. */
+export const PAUSED_RUN_COLOUR = '#323646';
+
 export const COLOURS_BY_SCHEME = { light: LIGHT_COLOURS, dark: DARK_COLOURS };
 
 export type ColourScheme = keyof typeof COLOURS_BY_SCHEME;

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { FILE_FORMATS } from '../../src/domain/backup/fileFormats';
 import { formatTalkFile } from '../../src/domain/backup/talkFile';
+import { DEFAULT_ZONES } from '../../src/domain/talk/defaultZones';
 import { buildBackupText } from '../support/buildBackupText';
-import { buildRun, buildSection, buildTalk } from '../support/builders';
+import { buildEvent, buildRun, buildRunPlan, buildSection, buildTalk } from '../support/builders';
 import { loadUserData } from '../support/loadUserData';
 import { killApp, launchApp, renderApp } from '../support/renderApp';
 import { startLightningTalk } from '../support/runActions';
@@ -12,6 +13,8 @@ const PITCH = buildTalk({
   id: 'pitch',
   title: 'Pitch: 質疑',
   protectedEndingSectionId: 'demo',
+  autoAdvance: true,
+  zones: [...DEFAULT_ZONES, { remainingSec: 30, colour: '#112233', hapticPattern: 'long' }],
   speakers: [{ id: 'host', name: 'Host', colour: '#3B4FD8' }],
   sections: [
     buildSection({ id: 'demo', speakerId: 'host', slideFrom: 2, slideTo: 4, cue: 'Smile' }),
@@ -21,8 +24,19 @@ const KEYNOTE = buildTalk({ id: 'keynote', title: 'Keynote' });
 const USER_DATA = {
   talks: [PITCH, KEYNOTE],
   runs: [
-    buildRun({ id: 'first', talk: PITCH, mode: 'practice' }),
-    buildRun({ id: 'second', talk: KEYNOTE, actualSecs: [342] }),
+    buildRun({
+      id: 'first',
+      talk: PITCH,
+      mode: 'practice',
+      isPartial: true,
+      events: [buildEvent('adjustTarget', 5000, { deltaSec: 60 }), buildEvent('end', 90_000)],
+    }),
+    buildRun({
+      id: 'second',
+      talk: KEYNOTE,
+      actualSecs: [342],
+      plan: buildRunPlan({ ...KEYNOTE, hasFinishTime: true }),
+    }),
   ],
 };
 const EXPORTED_AT = '2027-01-05T18:30:00.000Z';

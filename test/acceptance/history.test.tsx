@@ -154,7 +154,7 @@ describe('the coach', () => {
     await openNewestResult(buildSeed('free', LONG_DEMO_REHEARSALS));
 
     expect(screen.getByText('“Demo” took 4:00 instead of 3:00.')).toBeOnTheScreen();
-    expect(screen.queryByText('Likely finish')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Likely length')).not.toBeOnTheScreen();
   });
 
   test('names a section that runs long repeatedly', async () => {

@@ -143,8 +143,8 @@ describe('talks list', () => {
     expect(screen.getByText('Talk 0')).toBeOnTheScreen();
   });
 
-  test('scrolls the footer with the content at 200% text size', async () => {
-    await renderApp({ window: { fontScale: 2 } });
+  test('scrolls the footer with the content on a small phone at 200% text size', async () => {
+    await renderApp({ window: { width: 320, height: 568, fontScale: 2 } });
 
     expect(within(screen.UNSAFE_getByType(ScrollView)).getByText('New talk')).toBeOnTheScreen();
   });

@@ -52,3 +52,9 @@ export async function renderApp({
   await launchApp(services, { insets, wrapper });
   return services;
 }
+
+export async function relaunchAfter(services, durationMs) {
+  await killApp();
+  services.clock.simulateSleep(durationMs);
+  await launchApp(services);
+}

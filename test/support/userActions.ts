@@ -53,3 +53,7 @@ export async function suspendApp(services, durationMs) {
   services.clock.simulateSleep(durationMs);
   await setInForeground(services, true);
 }
+
+export function queryButton(name) {
+  return screen.queryByRole('button', { name });
+}

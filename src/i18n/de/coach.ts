@@ -69,7 +69,7 @@ export const coach = {
     advice: 'Sprecht vor dem nächsten Durchlauf die Übergabezeiten ab.',
   },
   finish: {
-    label: 'Voraussichtliches Ende',
+    label: 'Voraussichtliche Dauer',
     range: '{{min}}–{{max}}',
     exact: 'Etwa {{min}}',
     description: 'Aus den letzten {{runCount}} vollständigen Durchläufen.',

@@ -4,7 +4,6 @@ export const common = {
   close: 'Schließen',
   done: 'Fertig',
   delete: 'Löschen',
-  undo: 'Rückgängig',
   retry: 'Erneut versuchen',
   loading: 'Wird geladen',
   pro: 'Pro',

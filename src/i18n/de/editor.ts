@@ -86,12 +86,12 @@ export const editor = {
     add: 'Person hinzufügen',
     remove: '{{name}} entfernen',
     removeMessage: 'Die Abschnitte bleiben im Vortrag, ohne zugeordnete Person.',
-    hint: 'Öffne einen Abschnitt im Vortrag, um festzulegen, wer ihn hält.',
     limit: 'Ein Vortrag kann bis zu {{limit}} Personen haben.',
     empty: {
       title: 'Noch keine Vortragenden',
       message: 'Füge alle hinzu, die vortragen. Der Timer kündigt dann jede Übergabe an.',
     },
+    assignments: 'Wer trägt was vor',
   },
   zones: {
     intro: 'Der Timer wechselt die Farbe, wenn deine Zeit knapp wird.',
@@ -135,7 +135,7 @@ export const editor = {
     longer: '{{duration}} länger',
     shorter: '{{duration}} kürzer',
     explanation:
-      'Feste Abschnitte und ein geschützter Schluss behalten ihre Zeit. Die übrigen teilen sich den Rest nach Priorität, nie unter ihrem Minimum.',
+      'Feste Abschnitte und ein geschützter Schluss behalten ihre Zeit. Die übrigen teilen sich den Rest, nie unter ihrem Minimum. Eine hohe Priorität kann dabei Zeit von einer niedrigen erhalten.',
     tooShort: 'Zielzeit zu kurz; das Minimum ist {{duration}}',
     useMinimum: '{{duration}} verwenden',
     noFlexibleSections:

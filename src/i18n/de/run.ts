@@ -3,7 +3,7 @@ export const run = {
   next: 'Nächster Abschnitt',
   finish: 'Abschließen',
   pause: 'Pause',
-  resume: 'Weiter',
+  resume: 'Fortsetzen',
   end: 'Beenden',
   ready: 'Bereit',
   paused: 'Pausiert',
@@ -67,4 +67,6 @@ export const run = {
       silent: 'Zeit um (lautlos)',
     },
   },
+  undo: 'Rückgängig',
+  finishBy: 'Fertig bis {{time}}',
 };

@@ -69,7 +69,7 @@ export const coach = {
     advice: 'Agree on the handoff times before the next run.',
   },
   finish: {
-    label: 'Likely finish',
+    label: 'Likely length',
     range: '{{min}}–{{max}}',
     exact: 'About {{min}}',
     description: 'From this talk’s last {{runCount}} full runs.',

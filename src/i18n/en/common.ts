@@ -4,7 +4,6 @@ export const common = {
   close: 'Close',
   done: 'Done',
   delete: 'Delete',
-  undo: 'Undo',
   retry: 'Try again',
   loading: 'Loading',
   pro: 'Pro',

@@ -83,12 +83,12 @@ export const editor = {
     add: 'Add speaker',
     remove: 'Remove {{name}}',
     removeMessage: 'Their sections stay in the talk, without a speaker.',
-    hint: 'Open a section in the talk to choose who presents it.',
     limit: 'A talk can have up to {{limit}} speakers.',
     empty: {
       title: 'No speakers yet',
       message: 'Add everyone who presents. The timer then announces each handoff.',
     },
+    assignments: 'Who presents what',
   },
   zones: {
     intro: 'The timer changes colour as your time runs out.',
@@ -130,7 +130,7 @@ export const editor = {
     longer: '{{duration}} longer',
     shorter: '{{duration}} shorter',
     explanation:
-      'Fixed sections and a protected ending keep their time. The rest share what is left by priority, never below their minimum.',
+      'Fixed sections and a protected ending keep their time. The rest share what is left, never below their minimum. A high priority can gain time from a low one.',
     tooShort: 'Target too short; minimum is {{duration}}',
     useMinimum: 'Use {{duration}}',
     noFlexibleSections:

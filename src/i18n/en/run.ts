@@ -67,4 +67,6 @@ export const run = {
       silent: 'Time’s up (silent)',
     },
   },
+  undo: 'Undo',
+  finishBy: 'Finish by {{time}}',
 } as const;

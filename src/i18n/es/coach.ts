@@ -69,7 +69,7 @@ export const coach = {
     advice: 'Acuerda los momentos de relevo antes de la próxima sesión.',
   },
   finish: {
-    label: 'Final probable',
+    label: 'Duración probable',
     range: '{{min}}–{{max}}',
     exact: 'Unos {{min}}',
     description: 'Según las últimas {{runCount}} sesiones completas.',

@@ -4,7 +4,6 @@ export const common = {
   close: 'Cerrar',
   done: 'Listo',
   delete: 'Eliminar',
-  undo: 'Deshacer',
   retry: 'Reintentar',
   loading: 'Cargando',
   pro: 'Pro',

@@ -83,12 +83,12 @@ export const editor = {
     add: 'Añadir ponente',
     remove: 'Quitar a {{name}}',
     removeMessage: 'Sus secciones siguen en la charla, sin ponente.',
-    hint: 'Abre una sección de la charla para elegir quién la presenta.',
     limit: 'Una charla puede tener hasta {{limit}} ponentes.',
     empty: {
       title: 'Aún no hay ponentes',
       message: 'Añade a quienes presentan. El temporizador anunciará cada relevo.',
     },
+    assignments: 'Quién presenta qué',
   },
   zones: {
     intro: 'El temporizador cambia de color a medida que se acaba el tiempo.',
@@ -131,7 +131,7 @@ export const editor = {
     longer: '{{duration}} más',
     shorter: '{{duration}} menos',
     explanation:
-      'Las secciones fijas y el final protegido conservan su tiempo. Las demás se reparten el resto por prioridad, sin bajar de su mínimo.',
+      'Las secciones fijas y el final protegido conservan su tiempo. Las demás se reparten el resto, sin bajar de su mínimo. Una prioridad alta puede ganar tiempo a costa de una baja.',
     tooShort: 'Objetivo demasiado corto; el mínimo es {{duration}}',
     useMinimum: 'Usar {{duration}}',
     noFlexibleSections:

@@ -67,4 +67,6 @@ export const run = {
       silent: 'Fin del tiempo (silencio)',
     },
   },
+  undo: 'Deshacer',
+  finishBy: 'Hora de fin: {{time}}',
 };

@@ -68,7 +68,7 @@ export const coach = {
     advice: 'Convenez des moments de relais avant la prochaine séance.',
   },
   finish: {
-    label: 'Fin probable',
+    label: 'Durée probable',
     range: '{{min}}–{{max}}',
     exact: 'Environ {{min}}',
     description: 'D’après les {{runCount}} dernières séances complètes.',

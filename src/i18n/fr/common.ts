@@ -4,7 +4,6 @@ export const common = {
   close: 'Fermer',
   done: 'Terminé',
   delete: 'Supprimer',
-  undo: 'Annuler',
   retry: 'Réessayer',
   loading: 'Chargement',
   pro: 'Pro',

@@ -85,12 +85,12 @@ export const editor = {
     add: 'Ajouter un intervenant',
     remove: 'Retirer {{name}}',
     removeMessage: 'Ses sections restent dans la présentation, sans intervenant.',
-    hint: 'Ouvrez une section de la présentation pour choisir qui la présente.',
     limit: 'Une présentation peut compter jusqu’à {{limit}} intervenants.',
     empty: {
       title: 'Aucun intervenant',
       message: 'Ajoutez chaque personne qui présente. Le minuteur annoncera chaque relais.',
     },
+    assignments: 'Qui présente quoi',
   },
   zones: {
     intro: 'Le minuteur change de couleur à mesure que le temps s’écoule.',
@@ -134,7 +134,7 @@ export const editor = {
     longer: '{{duration}} de plus',
     shorter: '{{duration}} de moins',
     explanation:
-      'Les sections fixes et la fin protégée gardent leur durée. Les autres se partagent le reste selon leur priorité, sans passer sous leur minimum.',
+      'Les sections fixes et la fin protégée gardent leur durée. Les autres se partagent le reste, sans passer sous leur minimum. Une priorité haute peut gagner du temps sur une priorité basse.',
     tooShort: 'Objectif trop court ; le minimum est de {{duration}}',
     useMinimum: 'Utiliser {{duration}}',
     noFlexibleSections:

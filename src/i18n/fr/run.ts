@@ -68,4 +68,6 @@ export const run = {
       silent: 'Temps écoulé (silencieux)',
     },
   },
+  undo: 'Revenir',
+  finishBy: 'Terminer à {{time}}',
 };

@@ -67,7 +67,7 @@ export const coach = {
     advice: '次回までに交代のタイミングを決めておきましょう。',
   },
   finish: {
-    label: '終了の見込み',
+    label: '所要時間の見込み',
     range: '{{min}}〜{{max}}',
     exact: '約{{min}}',
     description: '直近{{runCount}}回の通しに基づきます。',

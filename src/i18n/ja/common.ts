@@ -4,7 +4,6 @@ export const common = {
   close: '閉じる',
   done: '完了',
   delete: '削除',
-  undo: '元に戻す',
   retry: '再試行',
   loading: '読み込み中',
   pro: 'Pro',

@@ -83,12 +83,12 @@ export const editor = {
     add: '発表者を追加',
     remove: '{{name}}を削除',
     removeMessage: '担当セクションは、担当なしとしてトークに残ります。',
-    hint: 'トークのセクションを開いて、担当する発表者を選びます。',
     limit: '発表者は{{limit}}人までです。',
     empty: {
       title: '発表者はまだいません',
       message: '発表する人を追加すると、タイマーが交代のたびに知らせます。',
     },
+    assignments: 'セクションの担当',
   },
   zones: {
     intro: '残り時間が少なくなると、タイマーの色が変わります。',
@@ -129,7 +129,7 @@ export const editor = {
     longer: '{{duration}}長くする',
     shorter: '{{duration}}短くする',
     explanation:
-      '固定セクションと保護された締めくくりの時間は変わりません。残りの時間は、最短時間を守りながら優先度に応じて配分されます。',
+      '固定セクションと保護された締めくくりの時間は変わりません。残りは最短時間を守って配分され、優先度の高いセクションは長くなることもあります。',
     tooShort: '目標時間が短すぎます。最短は{{duration}}です',
     useMinimum: '{{duration}}にする',
     noFlexibleSections:

@@ -67,4 +67,6 @@ export const run = {
       silent: '終了の合図（サイレント）',
     },
   },
+  undo: '元に戻す',
+  finishBy: '{{time}}までに終了',
 };

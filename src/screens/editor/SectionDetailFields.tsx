@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { bindDraftField } from '../../components/bindDraftField';
 import { Button } from '../../components/Button';
-import { ChoiceField } from '../../components/ChoiceField';
+import { SpeakerField } from '../../components/SpeakerField';
 import { TextField } from '../../components/TextField';
 import { MAX_CUE_LENGTH } from '../../domain/talk/Talk';
 import { useAppNavigation } from '../../navigation/routes';
@@ -28,12 +28,9 @@ export const SectionDetailFields = observer(function SectionDetailFields({
   return (
     <>
       {speakers.length > 0 ? (
-        <ChoiceField
+        <SpeakerField
           label={t('editor.section.speaker')}
-          options={[
-            ...speakers.map(({ id, name }) => ({ value: id, label: name })),
-            { value: null, label: t('editor.speakers.unassigned') },
-          ]}
+          speakers={speakers}
           value={editor.section.speakerId}
           isDisabled={!isEditable}
           onChange={(speakerId) => editor.updateSection({ speakerId })}

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ProBadge } from '../../components/ProBadge';
@@ -14,6 +15,7 @@ const BLANK_TALK_TARGET_SEC = 600;
 export const NewTalkButtons = memo(function NewTalkButtons(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { width, height } = useWindowDimensions();
   const createTalk = useCreateTalk();
   const { ensureFeature, ensureTalkQuota } = useTierGate();
 
@@ -29,6 +31,8 @@ export const NewTalkButtons = memo(function NewTalkButtons(): ReactElement {
     if (ensureFeature('outlineImport') && ensureTalkQuota()) navigation.navigate('OutlineImport');
   }
 
+  const isLandscape = width > height;
+  const newTalkButton = <Button label={t('home.newTalk')} onPress={createBlankTalk} />;
   return (
     <>
       <ButtonRow>
@@ -43,8 +47,9 @@ export const NewTalkButtons = memo(function NewTalkButtons(): ReactElement {
           accessory={<ProBadge feature="outlineImport" />}
           onPress={openOutlineImport}
         />
+        {isLandscape && newTalkButton}
       </ButtonRow>
-      <Button label={t('home.newTalk')} onPress={createBlankTalk} />
+      {!isLandscape && newTalkButton}
     </>
   );
 });

@@ -30,20 +30,22 @@ export const ResultView = observer(function ResultView({ run }: { run: Run }): R
   return (
     <Screen
       footer={
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            label={t('common.screenTitles.History')}
-            onPress={() => navigation.navigate('History', undefined, { pop: true })}
-          />
-          <Button
-            label={t('results.runAgain')}
-            onPress={() => void launchRun(createRepeatSetup(run, talk))}
-          />
-        </ButtonRow>
+        <>
+          <UndoEndBanner runId={run.id} />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={t('common.screenTitles.History')}
+              onPress={() => navigation.navigate('History', undefined, { pop: true })}
+            />
+            <Button
+              label={t('results.runAgain')}
+              onPress={() => void launchRun(createRepeatSetup(run, talk))}
+            />
+          </ButtonRow>
+        </>
       }
     >
-      <UndoEndBanner runId={run.id} />
       <ResultHeading run={run} result={result} />
       {remarks.length > 0 && <Banner tone="accent" message={remarks.join('\n')} />}
       <SectionResultsCard sections={result.sections} />

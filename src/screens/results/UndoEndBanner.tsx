@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { SplitRow } from '../../components/SplitRow';
 import { useStores } from '../../components/StoresContext';
 
@@ -17,16 +16,14 @@ export const UndoEndBanner = observer(function UndoEndBanner({
   const { session } = useStores().runStore;
   if (session?.run.id !== runId || !session.undoableEvent) return null;
   return (
-    <Card>
-      <SplitRow>
-        <AppText>{t('results.stillSpeaking')}</AppText>
-        <Button
-          variant="secondary"
-          Icon={Undo}
-          label={t('common.undo')}
-          onPress={() => session.executeCommand({ action: 'undo' })}
-        />
-      </SplitRow>
-    </Card>
+    <SplitRow>
+      <AppText>{t('results.stillSpeaking')}</AppText>
+      <Button
+        variant="secondary"
+        Icon={Undo}
+        label={t('run.undo')}
+        onPress={() => session.executeCommand({ action: 'undo' })}
+      />
+    </SplitRow>
   );
 });

@@ -3,16 +3,16 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { MainTimer } from './MainTimer';
-import { PrimaryControl } from './PrimaryControl';
+import { NextSectionText } from './NextSectionText';
+import { PermissionNotice } from './PermissionNotice';
 import { RunButtonRow } from './RunButtonRow';
+import { PrimaryControl, SecondaryControls } from './RunControls';
 import type { RunLayoutProps } from './RunLayoutProps';
 import { RunNotices } from './RunNotices';
 import { RunTimeline } from './RunTimeline';
-import { SecondaryControls } from './SecondaryControls';
 import { SectionDetails } from './SectionDetails';
 import { SectionHeading } from './SectionHeading';
 import { StatusLine } from './StatusLine';
-import { UndoButton } from './UndoButton';
 
 const DETAILS_WIDTH_RATIO = 0.27;
 const PANEL_WIDTH_RATIO = 0.55;
@@ -26,7 +26,7 @@ export const LandscapeLayout = observer(function LandscapeLayout({
   width,
   height,
 }: RunLayoutProps): ReactElement {
-  const { run, session } = screenStore;
+  const { run } = screenStore;
   const [timerHeight, setTimerHeight] = useState(height - ESTIMATED_CHROME_HEIGHT);
   const hasSideColumn = screenStore.hasDetails || screenStore.hasNotices;
 
@@ -69,6 +69,8 @@ export const LandscapeLayout = observer(function LandscapeLayout({
           <ScrollView contentContainerStyle={styles.details}>
             <RunNotices screenStore={screenStore} />
             <SectionDetails isCompact figures={run.figures} />
+            <NextSectionText figures={run.figures} />
+            <PermissionNotice />
           </ScrollView>
         )}
       </View>
@@ -76,7 +78,6 @@ export const LandscapeLayout = observer(function LandscapeLayout({
       <RunButtonRow>
         <RunButtonRow style={styles.secondaryControls}>
           <SecondaryControls run={run} />
-          <UndoButton session={session} />
         </RunButtonRow>
         <RunButtonRow style={styles.flexible}>
           <PrimaryControl run={run} />

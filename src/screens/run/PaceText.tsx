@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../domain/time/formatDuration';
 import type { RunFigures } from '../../stores/run/RunFigures';
-import { RunText } from './RunText';
+import { StatusText } from './StatusText';
 
 export const PaceText = observer(function PaceText({
   figures: { projectedOverrunSec },
@@ -14,8 +14,8 @@ export const PaceText = observer(function PaceText({
   const duration = formatDuration(Math.abs(projectedOverrunSec));
   const deviationKey = projectedOverrunSec > 0 ? 'run.pace.behind' : 'common.delta.under';
   return (
-    <RunText size="small">
+    <StatusText>
       {projectedOverrunSec === 0 ? t('run.pace.onPlan') : t(deviationKey, { duration })}
-    </RunText>
+    </StatusText>
   );
 });

@@ -5,17 +5,16 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { MainTimer } from './MainTimer';
 import { NextSectionText } from './NextSectionText';
-import { PrimaryControl } from './PrimaryControl';
+import { PermissionNotice } from './PermissionNotice';
 import { RunButtonRow } from './RunButtonRow';
+import { PrimaryControl, SecondaryControls } from './RunControls';
 import type { RunLayoutProps } from './RunLayoutProps';
 import { RunNotices } from './RunNotices';
 import { RunText } from './RunText';
 import { RunTimeline } from './RunTimeline';
-import { SecondaryControls } from './SecondaryControls';
 import { SectionDetails } from './SectionDetails';
 import { SectionHeading } from './SectionHeading';
 import { StatusLine } from './StatusLine';
-import { UndoButton } from './UndoButton';
 
 /** The height per width at which `m:ss` fills the width. */
 const TIMER_ASPECT_RATIO = 0.4;
@@ -29,7 +28,7 @@ export const PortraitLayout = observer(function PortraitLayout({
   height,
 }: RunLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const { run, session } = screenStore;
+  const { run } = screenStore;
   const heightRatio = TIMER_HEIGHT_RATIO[screenStore.hasDetails ? 'withDetails' : 'withoutDetails'];
   return (
     <View style={styles.layout}>
@@ -48,6 +47,7 @@ export const PortraitLayout = observer(function PortraitLayout({
             <RunNotices screenStore={screenStore} />
             <SectionDetails figures={run.figures} />
             <NextSectionText figures={run.figures} />
+            <PermissionNotice />
             {(run.state === 'ready' || run.state === 'paused') && (
               <RunText size="small" style={styles.hint}>
                 {t('run.options.tip')}
@@ -59,7 +59,6 @@ export const PortraitLayout = observer(function PortraitLayout({
           </RunButtonRow>
           <RunButtonRow>
             <SecondaryControls run={run} />
-            <UndoButton session={session} />
           </RunButtonRow>
         </>
       )}

@@ -8,6 +8,7 @@ import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { useStores } from '../../components/StoresContext';
 import { RunScreenStore } from '../../stores/run/RunScreenStore';
 import type { CurrentRun } from '../../stores/run/RunStore';
+import { PAUSED_RUN_COLOUR } from '../../theme/colours';
 import { getZonePalette } from '../../theme/getZonePalette';
 import { SPACING } from '../../theme/metrics';
 import { LandscapeLayout } from './LandscapeLayout';
@@ -25,8 +26,8 @@ export const RunView = observer(function RunView({ run }: { run: CurrentRun }): 
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const screenStore = useMemo(() => new RunScreenStore(run, stores), [run, stores]);
-  const zoneColour = run.figures.zone.colour;
-  const palette = useMemo(() => getZonePalette(zoneColour), [zoneColour]);
+  const background = run.state === 'paused' ? PAUSED_RUN_COLOUR : run.figures.zone.colour;
+  const palette = useMemo(() => getZonePalette(background), [background]);
   const { openPanel } = screenStore;
   useRunAnnouncements(screenStore);
 

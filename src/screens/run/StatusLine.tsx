@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SplitRow } from '../../components/SplitRow';
 import { useStores } from '../../components/StoresContext';
 import { useWallMinute } from '../../components/useWallMinute';
 import type { CurrentRun } from '../../stores/run/RunStore';
@@ -21,18 +20,18 @@ export const StatusLine = observer(function StatusLine({ run }: { run: CurrentRu
   const { foreground } = use(ZonePaletteContext);
   const { isTimeOfDayShown } = useStores().settingsStore.settings;
   return (
-    <SplitRow style={styles.line}>
+    <View style={styles.line}>
       <ZoneLabel run={run} />
       <View style={styles.trailing}>
         <PaceText figures={run.figures} />
         {isTimeOfDayShown && <TimeOfDayText />}
         <WatchLinkIndicator colour={foreground} />
       </View>
-    </SplitRow>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  line: { columnGap: SPACING.xl },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  line: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
+  trailing: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

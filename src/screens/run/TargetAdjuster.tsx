@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ProBadge } from '../../components/ProBadge';
 import { SplitRow } from '../../components/SplitRow';
 import { canAdjustTarget } from '../../domain/run/createRunEvent';
@@ -10,7 +11,7 @@ import type { RunSession } from '../../stores/run/RunSession';
 import { RunButton } from './RunButton';
 import { RunButtonRow } from './RunButtonRow';
 import { RunText } from './RunText';
-import { UndoButton } from './UndoButton';
+import { SessionButton } from './SessionButton';
 
 export const TargetAdjuster = observer(function TargetAdjuster({
   session,
@@ -33,7 +34,7 @@ export const TargetAdjuster = observer(function TargetAdjuster({
         </RunText>
         <ProBadge feature="adjustTarget" />
       </SplitRow>
-      <RunButtonRow>
+      <RunButtonRow style={styles.buttons}>
         <RunButton
           label={`−${t('quickStart.minutes', { minutes: 1 })}`}
           accessibilityLabel={t('run.options.subtractMinute')}
@@ -46,12 +47,12 @@ export const TargetAdjuster = observer(function TargetAdjuster({
           isDisabled={!canAdjustTarget(targetSec, 60)}
           onPress={() => adjustTarget(60)}
         />
+        <SessionButton session={session} control="undo" />
       </RunButtonRow>
-      {session.undoableEvent?.action === 'adjustTarget' && (
-        <RunButtonRow>
-          <UndoButton session={session} />
-        </RunButtonRow>
-      )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  buttons: { flexWrap: 'wrap' },
 });

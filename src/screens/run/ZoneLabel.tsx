@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStores } from '../../components/StoresContext';
 import { ZoneShape } from '../../components/ZoneShape';
-import { joinDetails } from '../../i18n/joinDetails';
 import type { CurrentRun } from '../../stores/run/RunStore';
 import { SPACING } from '../../theme/metrics';
-import { RunText } from './RunText';
+import { StatusText } from './StatusText';
 import { TimerText } from './TimerText';
 import { ZonePaletteContext } from './ZonePaletteContext';
 
@@ -16,15 +15,16 @@ export const ZoneLabel = observer(function ZoneLabel({ run }: { run: CurrentRun 
   const { foreground } = use(ZonePaletteContext);
   const { timerDisplay } = useStores().settingsStore.settings;
   const { zoneStatus } = run.figures;
-  const zoneName = t(`run.zones.${zoneStatus}`);
   return (
     <View style={styles.row}>
       <ZoneShape status={zoneStatus} colour={foreground} />
-      <RunText size="small">
-        {run.state === 'ready'
-          ? t('run.ready')
-          : joinDetails([zoneName, run.state === 'paused' && t('run.paused')])}
-      </RunText>
+      <StatusText>
+        {t(
+          run.state === 'ready' || run.state === 'paused'
+            ? `run.${run.state}`
+            : `run.zones.${zoneStatus}`,
+        )}
+      </StatusText>
       {zoneStatus === 'overTime' && timerDisplay === 'talkElapsed' && (
         <TimerText figures={run.figures} display="talkRemaining" size="small" />
       )}
@@ -33,5 +33,5 @@ export const ZoneLabel = observer(function ZoneLabel({ run }: { run: CurrentRun 
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

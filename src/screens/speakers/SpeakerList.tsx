@@ -12,6 +12,7 @@ import { MAX_SPEAKER_COUNT } from '../../domain/talk/Talk';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import type { EditedTalk } from '../../stores/editor/EditedTalk';
 import { SpeakersStore } from '../../stores/editor/SpeakersStore';
+import { SectionAssignments } from './SectionAssignments';
 import { SpeakerCard } from './SpeakerCard';
 
 export const SpeakerList = observer(function SpeakerList({
@@ -25,9 +26,7 @@ export const SpeakerList = observer(function SpeakerList({
   useDiscardGuard(store.draft.hasErrors);
   return (
     <Screen>
-      {store.speakers.length > 0 ? (
-        <Footnote>{t('editor.speakers.hint')}</Footnote>
-      ) : (
+      {store.speakers.length === 0 && (
         <StateMessage
           Icon={Users}
           title={t('editor.speakers.empty.title')}
@@ -48,6 +47,7 @@ export const SpeakerList = observer(function SpeakerList({
       {!store.canAddSpeaker && (
         <Footnote>{t('editor.speakers.limit', { limit: MAX_SPEAKER_COUNT })}</Footnote>
       )}
+      {store.speakers.length > 0 && <SectionAssignments editedTalk={editedTalk} />}
     </Screen>
   );
 });
