@@ -1,7 +1,12 @@
 import { action, computed, makeObservable, observableRef } from 'mobx';
 import type { TalkRepository } from '../database/TalkRepository';
 import { talkContentSchema } from '../domain/backup/talkSchemas';
-import { canAddTalk, canEditTalk, getActiveTalks } from '../domain/entitlement/tierRules';
+import {
+  canAddTalk,
+  canEditTalk,
+  getActiveTalks,
+  isWithinSectionLimit,
+} from '../domain/entitlement/tierRules';
 import { copyTalkContent } from '../domain/talk/copyTalkContent';
 import type { TalkContent } from '../domain/talk/createTalkContent';
 import type { Talk } from '../domain/talk/Talk';
@@ -61,9 +66,9 @@ export class TalkStore {
     this.talks = talks;
   }
 
-  /** Adds a copy of `content` under new ids. Returns `null` if the quota is used up. */
+  /** Adds a copy of `content` under new ids. Returns `null` if a limit of the tier forbids it. */
   addTalk(content: TalkContent): Talk | null {
-    if (!this.canAddTalk) return null;
+    if (!this.canAddTalk || !isWithinSectionLimit(this.entitlementStore.tier, content)) return null;
     // One talk outside this schema would make a restore refuse every later backup.
     const validContent = talkContentSchema.parse(content);
     const timestamp = this.getTimestamp();

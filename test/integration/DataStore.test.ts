@@ -160,6 +160,12 @@ describe('a backup restored on another phone', () => {
     expect((await loadUserData(newPhone.services)).runs).toMatchObject([{ state: 'ended' }]);
   });
 
+  test('has a talk of six sections that cannot be duplicated without Pro', async () => {
+    const { stores } = await transferData(await launchPhone({ tier: 'pro', ...NEW_DATA }));
+
+    expect(stores.talkStore.addTalk(stores.talkStore.findTalk('pro-talk'))).toBeNull();
+  });
+
   test('keeps Pro fields through an edit and a second backup without Pro', async () => {
     const freePhone = await transferData(await launchPhone({ tier: 'pro', ...NEW_DATA }));
     freePhone.stores.talkStore.updateTalk('pro-talk', { title: 'Edited' });

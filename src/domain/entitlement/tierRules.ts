@@ -44,6 +44,11 @@ export function canAddTalk(tier: Tier, talks: readonly Talk[]): boolean {
   return getActiveTalks(talks).length < TIER_LIMITS[tier].maxTalkCount;
 }
 
+/** Applies to every new talk. A restored one may have more sections. */
+export function isWithinSectionLimit(tier: Tier, talk: TalkContent): boolean {
+  return talk.sections.length <= TIER_LIMITS[tier].maxSectionCount;
+}
+
 export function canAddSection(tier: Tier, sectionCount: number): boolean {
   return sectionCount < TIER_LIMITS[tier].maxSectionCount;
 }

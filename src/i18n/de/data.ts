@@ -47,7 +47,7 @@ export const data = {
   sectionLimit: {
     title: 'Dieser Vortrag braucht Pro',
     message:
-      '„{{title}}“ hat {{sectionCount}} Abschnitte. Ohne Pro sind {{limit}} möglich. Es wurde nichts importiert.',
+      '„{{title}}“ hat {{sectionCount}} Abschnitte. Ohne Pro sind {{limit}} möglich. Es wurde kein Vortrag erstellt.',
     confirm: 'Pro ansehen',
   },
   failures: {

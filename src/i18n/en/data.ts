@@ -47,7 +47,7 @@ export const data = {
   sectionLimit: {
     title: 'This talk needs Pro',
     message:
-      '“{{title}}” has {{sectionCount}} sections. Without Pro, a talk can have {{limit}}. Nothing was imported.',
+      '“{{title}}” has {{sectionCount}} sections. Without Pro, a talk can have {{limit}}. No talk was created.',
     confirm: 'See Pro',
   },
   failures: {

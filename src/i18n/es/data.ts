@@ -47,7 +47,7 @@ export const data = {
   sectionLimit: {
     title: 'Esta charla requiere Pro',
     message:
-      '«{{title}}» tiene {{sectionCount}} secciones. Sin Pro, una charla admite {{limit}}. No se ha importado nada.',
+      '«{{title}}» tiene {{sectionCount}} secciones. Sin Pro, una charla admite {{limit}}. No se ha creado ninguna charla.',
     confirm: 'Ver Pro',
   },
   failures: {

@@ -47,7 +47,7 @@ export const data = {
   sectionLimit: {
     title: 'Cette présentation nécessite Pro',
     message:
-      '« {{title}} » compte {{sectionCount}} sections. Sans Pro, la limite est de {{limit}}. Rien n’a été importé.',
+      '« {{title}} » compte {{sectionCount}} sections. Sans Pro, la limite est de {{limit}}. Aucune présentation n’a été créée.',
     confirm: 'Voir Pro',
   },
   failures: {

@@ -43,7 +43,7 @@ export const data = {
   sectionLimit: {
     title: 'このトークにはProが必要です',
     message:
-      '「{{title}}」には{{sectionCount}}個のセクションがあります。Proなしでは{{limit}}個までのため、読み込みませんでした。',
+      '「{{title}}」には{{sectionCount}}個のセクションがあります。Proなしでは{{limit}}個までのため、トークを作成しませんでした。',
     confirm: 'Proを見る',
   },
   failures: {
