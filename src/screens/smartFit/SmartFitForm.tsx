@@ -9,7 +9,6 @@ import { Footnote } from '../../components/Footnote';
 import { Screen } from '../../components/Screen';
 import { fitTalkToTarget } from '../../domain/talk/fitTalkToTarget';
 import { sumPlannedSec } from '../../domain/talk/sumPlannedSec';
-import { updateDefaultMinimums } from '../../domain/talk/updateDefaultMinimums';
 import { validateDuration } from '../../domain/talk/validateDuration';
 import { formatDuration } from '../../domain/time/formatDuration';
 import { useAppNavigation } from '../../navigation/routes';
@@ -37,8 +36,7 @@ export function SmartFitForm({ editedTalk }: { editedTalk: EditedTalk }): ReactE
 
   function applyFit(): void {
     if (!target.ok || !result?.ok) return;
-    const sections = updateDefaultMinimums(talk.sections, result.sections);
-    editedTalk.updateTalk({ targetSec: target.value, sections });
+    editedTalk.updateTalk({ targetSec: target.value, sections: result.sections });
     closeSheet();
   }
 
