@@ -1,6 +1,7 @@
 import { FakeWatch } from '../../dev/fakes/FakeWatch';
 import { getRunResult } from '../../src/domain/results/getRunResult';
 import { createRunSetup } from '../../src/domain/run/RunSetup';
+import { selectSections } from '../../src/domain/run/selectSections';
 import { createStores } from '../../src/stores/createStores';
 import { buildSection, buildTalk } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
@@ -33,8 +34,8 @@ async function setUpDevices(seed = {}) {
   await launchPhoneApp();
 }
 
-function preparePhoneRun(mode = 'live') {
-  stores.runStore.prepareRun(createRunSetup({ talk: TALK, talkId: TALK.id, mode }));
+function preparePhoneRun(setupFields = {}) {
+  stores.runStore.prepareRun(createRunSetup({ talk: TALK, talkId: TALK.id, ...setupFields }));
 }
 
 async function startPhoneRun() {
@@ -350,11 +351,44 @@ describe('a run started on the watch', () => {
 
   test('it takes the mode of the same talk that is ready on the phone', async () => {
     await setUpDevices();
-    preparePhoneRun('practice');
+    preparePhoneRun({ mode: 'practice' });
 
     await startWatchRun();
 
     expect(stores.runStore.session.run).toMatchObject({ mode: 'practice', source: 'watch' });
+  });
+
+  test('it takes the finish time that is ready on the phone', async () => {
+    await setUpDevices();
+    preparePhoneRun({ finishTime: { wallMs: Date.now() + 100_000, shouldFit: false } });
+    await setReachable(false);
+    await startWatchRun();
+    await advanceTime(10_000);
+
+    await setReachable(true);
+
+    expect(watch.getDisplayedProgress()).toMatchObject({ elapsedMs: 10_000, remainingMs: 90_000 });
+  });
+
+  test('it takes the sections that are ready on the phone', async () => {
+    await setUpDevices();
+    preparePhoneRun(selectSections(TALK, ['c']));
+
+    await startWatchRun();
+
+    expect(watch.getDisplayedProgress().sections).toMatchObject([{ id: 'c' }]);
+  });
+
+  test('it does not replace a run that became ready after its start', async () => {
+    await setUpDevices();
+    await setReachable(false);
+    await startWatchRun();
+    await advanceTime(3_600_000);
+    preparePhoneRun();
+
+    await setReachable(true);
+
+    expect(stores.runStore.currentRun.state).toBe('ready');
   });
 
   test('it is saved after its talk was deleted', async () => {

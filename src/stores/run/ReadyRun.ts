@@ -13,11 +13,15 @@ export class ReadyRun {
   readonly figures = new RunFigures(this);
   wallMs: number;
 
+  private readonly preparedMonotonicMs: number;
+
   constructor(
     readonly setup: RunSetup,
     private readonly clock: Clock,
   ) {
-    this.wallMs = clock.getReading().wallMs;
+    const reading = clock.getReading();
+    this.wallMs = reading.wallMs;
+    this.preparedMonotonicMs = reading.monotonicMs;
     makeObservable(this, {
       wallMs: observable,
       plan: computed,
@@ -38,6 +42,15 @@ export class ReadyRun {
   /** False once the finish time has passed. */
   get canStart(): boolean {
     return this.plan.targetSec >= MIN_DURATION_SEC;
+  }
+
+  /** True if the plan is not that of the stored talk. */
+  get hasCustomPlan(): boolean {
+    return this.setup.finishTime !== null || this.setup.isPartial;
+  }
+
+  readAgeMs(): number {
+    return this.clock.getReading().monotonicMs - this.preparedMonotonicMs;
   }
 
   getTickDelayMs(): number | null {

@@ -1,6 +1,7 @@
 import { action, computed, makeObservable, observable, observableRef } from 'mobx';
 import { applyTierToTalk } from '../../domain/entitlement/tierRules';
 import { getResumedAtMs } from '../../domain/run/getResumedAtMs';
+import { resolveRunPlan } from '../../domain/run/resolveRunPlan';
 import type { Run } from '../../domain/run/Run';
 import type { RunAnchor } from '../../domain/run/RunAnchor';
 import type { RunSetup } from '../../domain/run/RunSetup';
@@ -74,25 +75,27 @@ export class RunStore {
     this.currentRun = new ReadyRun({ ...setup, talk }, this.services.clock);
   }
 
-  startRun(): void {
+  /** Starts the ready run as if Start had been tapped `atMs` ago. */
+  startRun(atMs = 0): void {
     const { readyRun } = this;
     readyRun?.updateTime();
     if (!readyRun?.canStart) return;
     const { talkId, mode, isPartial, preflight } = readyRun.setup;
+    const startWallMs = readyRun.wallMs - atMs;
     const run: Run = {
       id: this.services.createId(),
       talkId,
       mode,
       source: 'phone',
       isPartial,
-      startedAt: new Date(readyRun.wallMs).toISOString(),
-      plan: readyRun.plan,
+      startedAt: new Date(startWallMs).toISOString(),
+      plan: resolveRunPlan(readyRun.setup, startWallMs),
       events: [],
       recoveryPlans: [],
       preflight,
       abandonedAtMs: null,
     };
-    this.openSession(run, 0);
+    this.openSession(run, atMs);
     this.counterStore.incrementCounter(mode === 'live' ? 'runs_started' : 'rehearsals_started');
   }
 

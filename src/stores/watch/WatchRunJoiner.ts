@@ -40,7 +40,10 @@ export class WatchRunJoiner {
     const storedRun = await this.stores.savedRunStore.loadRun(runId);
     if (!storedRun || !this.canJoinRun(watchId, storedRun.run)) return;
     const loadDurationMs = this.readMonotonicMs() - receivedAtMs;
-    this.joinRun(storedRun.run, estimatePeerTimeMs(pong.atMs, roundTripMs) + loadDurationMs);
+    const atMs = estimatePeerTimeMs(pong.atMs, roundTripMs) + loadDurationMs;
+    if (atMs > this.readMaxRunAgeMs()) return;
+    if (this.stores.runStore.readyRun?.hasCustomPlan) this.replaceWithReadyRun(storedRun.run, atMs);
+    else this.joinRun(storedRun.run, atMs);
   }
 
   /** A talk that is ready on the phone may be started from the watch. */
@@ -52,6 +55,20 @@ export class WatchRunJoiner {
     return (
       isPhoneAvailable && watchId === this.content.selectedWatchId && run.abandonedAtMs !== null
     );
+  }
+
+  /** A ready run is replaced only by a run that started later. */
+  private readMaxRunAgeMs(): number {
+    return this.stores.runStore.readyRun?.readAgeMs() ?? Infinity;
+  }
+
+  /** The watch knows no finish time and no choice of sections, so the phone's plan applies. */
+  private replaceWithReadyRun(run: Run, atMs: number): void {
+    const { runStore } = this.stores;
+    // Events refer to the watch's plan, and discarding the run would lose them.
+    if (run.events.length > 0) return;
+    runStore.startRun(atMs);
+    if (runStore.session) runStore.discardRun(run.id);
   }
 
   private joinRun(run: Run, atMs: number): void {
