@@ -420,6 +420,25 @@ describe('a run started on the watch', () => {
     expect(stores.runStore.session.run).toMatchObject({ id: phoneRunId, events: [] });
   });
 
+  test.each([
+    [9000, 'phone'],
+    [10_000, 'watch'],
+  ])(
+    '%i ms after End of another run, the phone shows the run of the %s',
+    async (delayMs, source) => {
+      await setUpDevices();
+      await setReachable(false);
+      await startWatchRun();
+      await startPhoneRun();
+      await runPhoneCommand('end', 30_000);
+
+      await setReachable(true);
+      await advanceTime(delayMs);
+
+      expect(stores.runStore.session.run.source).toBe(source);
+    },
+  );
+
   test('it is saved after the watch was deselected', async () => {
     await setUpDevices();
     await setReachable(false);

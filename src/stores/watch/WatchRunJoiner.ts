@@ -57,9 +57,11 @@ export class WatchRunJoiner {
     );
   }
 
-  /** A ready run is replaced only by a run that started later. */
+  /** A ready run, or an End that offers Undo, is replaced only by a run that started later. */
   private readMaxRunAgeMs(): number {
-    return this.stores.runStore.readyRun?.readAgeMs() ?? Infinity;
+    const { readyRun, session } = this.stores.runStore;
+    if (readyRun) return readyRun.readAgeMs();
+    return session?.undoableEvent ? session.readAtMs() - session.undoableEvent.atMs : Infinity;
   }
 
   /** The watch knows no finish time and no choice of sections, so the phone's plan applies. */
