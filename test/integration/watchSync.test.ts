@@ -3,6 +3,7 @@ import { getRunResult } from '../../src/domain/results/getRunResult';
 import { createRunSetup } from '../../src/domain/run/RunSetup';
 import { selectSections } from '../../src/domain/run/selectSections';
 import { createStores } from '../../src/stores/createStores';
+import { createBackupText, restoreBackupText } from '../support/backupActions';
 import { buildSection, buildTalk } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
 
@@ -297,6 +298,44 @@ describe('a run started on the phone', () => {
     await setReachable(true);
 
     expect(await loadResult(runId)).toEqual({ state: 'ended', actualSecs: [40, 0, 0] });
+  });
+
+  test('it stays abandoned although the watch still times it', async () => {
+    await setUpDevices();
+    const runId = await startPhoneRun();
+    stores.dispose();
+    await advanceTime(7 * 3_600_000);
+
+    await launchPhoneApp();
+
+    expect((await loadResult(runId)).state).toBe('abandoned');
+  });
+
+  test('a launch in the background does not restart the abandonment timeout', async () => {
+    await setUpDevices();
+    const runId = await startPhoneRun();
+    stores.dispose();
+    services.lifecycle.setInForeground(false);
+    await advanceTime(5 * 3_600_000);
+
+    await launchPhoneApp();
+    await advanceTime(5 * 3_600_000);
+    services.lifecycle.setInForeground(true);
+    await advanceTime();
+
+    expect((await loadResult(runId)).state).toBe('abandoned');
+  });
+
+  test('a backup from before its end does not restart it', async () => {
+    await setUpDevices();
+    await startPhoneRun();
+    const backupText = await createBackupText({ services, stores });
+    await runPhoneCommand('end', 60_000);
+
+    await restoreBackupText({ services, stores }, backupText);
+    await advanceTime(5000);
+
+    expect(stores.runStore.session).toBeNull();
   });
 
   test('a mark that arrived while the app was not running is merged at launch', async () => {

@@ -5,7 +5,7 @@ import { getRunProgress, type RunProgress } from '../../domain/run/getRunProgres
 import { getTickDelayMs } from '../../domain/run/getTickDelayMs';
 import { getUndoableEvent, UNDO_TIMEOUT_MS } from '../../domain/run/getUndoableEvent';
 import type { Run } from '../../domain/run/Run';
-import type { RunAnchor } from '../../domain/run/RunAnchor';
+import type { RunAnchor, StoredRun } from '../../domain/run/RunAnchor';
 import type { RunEvent } from '../../domain/run/RunEvent';
 import type { RunPlan } from '../../domain/run/RunPlan';
 import {
@@ -31,16 +31,18 @@ export class RunSession {
 
   private readonly startMonotonicMs: number;
 
+  /** Without an `anchor`, the run's last activity is now. */
   constructor(
-    run: Run,
+    { run, anchor }: StoredRun,
     atMs: number,
     private readonly services: Pick<Services, 'clock' | 'createId'>,
     private readonly savedRunStore: SavedRunStore,
   ) {
     this.run = run;
     this.atMs = atMs;
-    this.anchor = { ...services.clock.getReading(), atMs };
-    this.startMonotonicMs = this.anchor.monotonicMs - atMs;
+    const reading = services.clock.getReading();
+    this.anchor = anchor ?? { ...reading, atMs };
+    this.startMonotonicMs = reading.monotonicMs - atMs;
     makeObservable(this, {
       run: observableRef,
       atMs: observable,

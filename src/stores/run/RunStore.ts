@@ -63,8 +63,10 @@ export class RunStore {
   async load(): Promise<void> {
     for (const { run, anchor } of await this.savedRunStore.loadUnfinishedRuns()) {
       const atMs = anchor && getResumedAtMs(anchor, this.services.clock.getReading());
+      // A launch in the background, as for a watch message, is no activity of the user.
+      const retainedAnchor = this.isInForeground ? null : anchor;
       if (atMs === null || this.currentRun) this.abandonRun(run, anchor);
-      else this.openSession(run, atMs);
+      else this.openSession(run, atMs, retainedAnchor);
     }
   }
 
@@ -100,8 +102,8 @@ export class RunStore {
   }
 
   /** Saves `run`, whose time is now `atMs`, and makes it the current run. */
-  openSession(run: Run, atMs: number): void {
-    this.currentRun = new RunSession(run, atMs, this.services, this.savedRunStore);
+  openSession(run: Run, atMs: number, anchor: RunAnchor | null = null): void {
+    this.currentRun = new RunSession({ run, anchor }, atMs, this.services, this.savedRunStore);
   }
 
   /** Releases a ready or ended run. An ended run can no longer be undone. */

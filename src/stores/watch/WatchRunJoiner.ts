@@ -1,3 +1,4 @@
+import { ABANDONMENT_TIMEOUT_MS } from '../../domain/run/getResumedAtMs';
 import type { Run } from '../../domain/run/Run';
 import { estimatePeerTimeMs, MAX_ROUND_TRIP_MS } from '../../domain/watch/estimatePeerTimeMs';
 import { restoreCues } from '../../domain/watch/restoreCues';
@@ -7,6 +8,12 @@ import type { RunStore } from '../run/RunStore';
 import type { SavedRunStore } from '../SavedRunStore';
 import type { WatchContent } from './WatchContent';
 import type { WatchLink } from './WatchLink';
+
+/** A watch can keep a run open with no user present, so only an event counts as activity. */
+function isInactive(run: Run, atMs: number): boolean {
+  const lastEventAtMs = Math.max(0, ...run.events.map((event) => event.atMs));
+  return atMs - lastEventAtMs > ABANDONMENT_TIMEOUT_MS;
+}
 
 /** Makes a run that is in progress on the selected watch the current run of an idle phone. */
 export class WatchRunJoiner {
@@ -28,6 +35,15 @@ export class WatchRunJoiner {
     this.link.sendMessages(watchId, [{ type: 'ping', pingId, runId: run.id }]);
   }
 
+  /** `runs` are the phone's copies of `status.runs`. */
+  handleStatus(watchId: string, status: MessageOfType<'status'>, runs: Run[]): void {
+    for (const { runId, eventCount } of status.runs) {
+      const run = runs.find(({ id }) => id === runId);
+      // A copy with fewer events comes from a backup, and may lack the run's end.
+      if (run && run.events.length >= eventCount) this.requestRunTime(watchId, run);
+    }
+  }
+
   async handlePong(watchId: string, pong: MessageOfType<'pong'>): Promise<void> {
     const pendingPing = [...this.pendingPings].find(([, { pingId }]) => pingId === pong.pingId);
     if (!pendingPing) return;
@@ -41,7 +57,7 @@ export class WatchRunJoiner {
     if (!storedRun || !this.canJoinRun(watchId, storedRun.run)) return;
     const loadDurationMs = this.readMonotonicMs() - receivedAtMs;
     const atMs = estimatePeerTimeMs(pong.atMs, roundTripMs) + loadDurationMs;
-    if (atMs > this.readMaxRunAgeMs()) return;
+    if (atMs > this.readMaxRunAgeMs() || isInactive(storedRun.run, atMs)) return;
     if (this.stores.runStore.readyRun?.hasCustomPlan) this.replaceWithReadyRun(storedRun.run, atMs);
     else this.joinRun(storedRun.run, atMs);
   }

@@ -159,7 +159,7 @@ export class WatchStore {
     const runs = await this.merger.loadRuns(status.runs.map(({ runId }) => runId));
     const watch = this.syncState.findWatch(watchId);
     if (watch) this.publisher.handleStatus(watch, status, runs);
-    runs.forEach((run) => this.joiner.requestRunTime(watchId, run));
+    this.joiner.handleStatus(watchId, status, runs);
   }
 
   private answerMerge(watchId: string, runId: string, run: Run | null): void {
