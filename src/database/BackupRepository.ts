@@ -12,8 +12,8 @@ import { createRunRow } from './createRunRow';
 import type { Database } from './openDatabase';
 import { createOlderCondition, NEWEST_FIRST } from './runConditions';
 import { RUN_COLUMNS } from './RunRepository';
-import { keyValues, runs, sections, speakers, talks } from './schema';
-import { WATCH_SYNC_KEY } from './WatchSyncRepository';
+import { createAllTombstonesInsert } from './runTombstones';
+import { keyValues, runs, sections, speakers, talks, WATCH_SYNC_KEY } from './schema';
 
 const RUN_PAGE_SIZE = 50;
 
@@ -56,6 +56,7 @@ export class BackupRepository {
     );
     return async function commitRestore() {
       await database.batch([
+        createAllTombstonesInsert(database),
         database.delete(runs),
         database.delete(talks),
         ...talkInserts.flat(),

@@ -5,7 +5,8 @@ import type { StoredRun } from '../domain/run/RunAnchor';
 import { createRunRow } from './createRunRow';
 import type { Database } from './openDatabase';
 import { IS_ENDED, NEWEST_FIRST } from './runConditions';
-import { runs, talks } from './schema';
+import { createTombstoneInsert, getTombstoneKey } from './runTombstones';
+import { keyValues, runs, talks } from './schema';
 
 /** The selection that yields a `Run`. */
 export const RUN_COLUMNS = {
@@ -72,6 +73,16 @@ export class RunRepository {
   }
 
   async deleteRun(runId: string): Promise<void> {
-    await this.database.delete(runs).where(eq(runs.id, runId));
+    const { database } = this;
+    await database.batch([
+      database.delete(runs).where(eq(runs.id, runId)),
+      createTombstoneInsert(database, runId),
+    ]);
+  }
+
+  async hasTombstone(runId: string): Promise<boolean> {
+    const condition = eq(keyValues.key, getTombstoneKey(runId));
+    const rows = await this.database.select().from(keyValues).where(condition);
+    return rows.length > 0;
   }
 }

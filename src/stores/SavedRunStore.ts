@@ -38,6 +38,14 @@ export class SavedRunStore {
     return unwrittenRun === undefined ? writtenRun : unwrittenRun;
   }
 
+  /** False for a run that exists, and for one that was never stored. */
+  async isRunDeleted(runId: string): Promise<boolean> {
+    const wasDeleted =
+      this.unwrittenRuns.get(runId) === null || (await this.repository.hasTombstone(runId));
+    // A restore can bring a deleted run back.
+    return wasDeleted && (await this.loadRun(runId)) === null;
+  }
+
   loadUnfinishedRuns(): Promise<StoredRun[]> {
     return this.repository.loadUnfinishedRuns();
   }

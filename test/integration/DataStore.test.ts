@@ -191,7 +191,7 @@ describe('createBackup', () => {
 });
 
 describe('restoreBackup', () => {
-  const STATEMENT_INDEXES = [0, 1, 2, 3, 4, 5];
+  const STATEMENT_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 
   async function restoreNewData(phone) {
     await restoreBackupText(phone, await buildBackupText(NEW_DATA));

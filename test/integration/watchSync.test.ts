@@ -361,6 +361,18 @@ describe('a run started on the phone', () => {
     expect(await services.watchTransport.readInbox()).toHaveLength(1);
   });
 
+  test('it continues on the watch if the phone app is killed before it could store it', async () => {
+    await setUpDevices();
+    services.sqlDriver.shouldFail = ({ sql }) => sql.startsWith('insert');
+    await startPhoneRun();
+    stores.dispose();
+    await launchPhoneApp();
+
+    await runWatchCommand('next', 5000);
+
+    expect(watch.getDisplayedProgress()).toMatchObject({ state: 'running', sectionIndex: 1 });
+  });
+
   test('a late mark does not recreate a discarded run', async () => {
     await setUpDevices();
     const runId = await startPhoneRun();

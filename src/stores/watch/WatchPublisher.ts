@@ -4,7 +4,7 @@ import { advanceRevision } from '../../domain/watch/advanceRevision';
 import { createControlMessages } from '../../domain/watch/createControlMessages';
 import { createRunMessages } from '../../domain/watch/createRunMessages';
 import { getNewEvents } from '../../domain/watch/getNewEvents';
-import { getRunCorrections } from '../../domain/watch/getRunCorrections';
+import { getRunCorrections, type PhoneRuns } from '../../domain/watch/getRunCorrections';
 import { RETRY_DELAYS_MS } from '../../domain/watch/retryDelays';
 import type { MessageOfType, WatchMessage } from '../../domain/watch/WatchMessage';
 import type { KnownWatch } from '../../domain/watch/WatchSyncRecord';
@@ -71,8 +71,8 @@ export class WatchPublisher {
     this.scheduleRetry(0);
   }
 
-  /** Sends what `status` shows to be missing. `runs` are the phone's copies of `status.runs`. */
-  handleStatus(watch: KnownWatch, status: MessageOfType<'status'>, runs: Run[]): void {
+  /** Sends what `status` shows to be missing. */
+  handleStatus(watch: KnownWatch, status: MessageOfType<'status'>, phoneRuns: PhoneRuns): void {
     const { revision, talks } = status;
     if (revision > this.syncState.record.revision) {
       this.syncState.updateRecord({ revision });
@@ -81,7 +81,7 @@ export class WatchPublisher {
       return;
     }
 
-    const messages = this.createStatusReply(watch, status, runs);
+    const messages = this.createStatusReply(watch, status, phoneRuns);
     this.syncState.updateWatch(watch.id, { talks, isInSync: messages.length === 0 });
     this.link.sendMessages(watch.id, messages);
     // A repeated status does not restart the retries, so they end if the watch makes no progress.
@@ -91,7 +91,7 @@ export class WatchPublisher {
   private createStatusReply(
     watch: KnownWatch,
     status: MessageOfType<'status'>,
-    runs: Run[],
+    phoneRuns: PhoneRuns,
   ): WatchMessage[] {
     if (status.revision < this.syncState.record.revision) {
       return this.createStateMessages({ ...watch, talks: status.talks });
@@ -101,7 +101,7 @@ export class WatchPublisher {
     const activeRunId = this.stores.runStore.session?.run.id;
     const hasActiveRun = status.runs.some(({ runId }) => runId === activeRunId);
     return [
-      ...getRunCorrections(status.runs, runs),
+      ...getRunCorrections(status.runs, phoneRuns),
       ...(hasActiveRun ? [] : this.createActiveRunMessages()),
       ...this.createTalkMessages(watch, status),
     ];

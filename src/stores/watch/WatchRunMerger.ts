@@ -2,6 +2,7 @@ import { compareStructural } from 'mobx';
 import type { Run } from '../../domain/run/Run';
 import { convertSnapshotToRun } from '../../domain/watch/convertSnapshotToRun';
 import { getNewEvents } from '../../domain/watch/getNewEvents';
+import type { PhoneRuns } from '../../domain/watch/getRunCorrections';
 import { mergeIntoSavedRun, type RunUpdate } from '../../domain/watch/mergeIntoSavedRun';
 import {
   runEventSchema,
@@ -14,7 +15,7 @@ import type { WatchSyncState } from './WatchSyncState';
 
 /**
  * Stores the runs and events that watches send. Each merge resolves to the run once it is in the
- * database, or to `null` if the run has been deleted on the phone.
+ * database, or to `null` if the phone has deleted the run or has no plan for it.
  */
 export class WatchRunMerger {
   constructor(
@@ -23,13 +24,18 @@ export class WatchRunMerger {
     private readonly syncState: WatchSyncState,
   ) {}
 
-  /** Resolves to those of `runIds` that exist. */
-  async loadRuns(runIds: string[]): Promise<Run[]> {
+  async loadPhoneRuns(runIds: string[]): Promise<PhoneRuns> {
+    const deletionFlags = await Promise.all(
+      runIds.map((runId) => this.savedRunStore.isRunDeleted(runId)),
+    );
     const storedRuns = await Promise.all(runIds.map((runId) => this.savedRunStore.loadRun(runId)));
     const activeRun = this.runStore.session?.run;
-    return storedRuns
-      .filter((storedRun) => storedRun !== null)
-      .map(({ run }) => (run.id === activeRun?.id ? activeRun : run));
+    return {
+      runs: storedRuns
+        .filter((storedRun) => storedRun !== null)
+        .map(({ run }) => (run.id === activeRun?.id ? activeRun : run)),
+      deletedRunIds: runIds.filter((_runId, index) => deletionFlags[index]),
+    };
   }
 
   async mergeControl(control: MessageOfType<'control'>): Promise<Run | null> {
@@ -39,15 +45,12 @@ export class WatchRunMerger {
   }
 
   async mergeSnapshot(snapshot: RunSnapshot): Promise<Run | null> {
-    const isDeletedIfAbsent =
-      snapshot.revision < this.syncState.record.wipeRevision ||
-      (await this.syncState.hasImportedRun(snapshot.runId));
     const storedRun = await this.savedRunStore.loadRun(snapshot.runId);
-    if (!storedRun && isDeletedIfAbsent) return null;
-
-    const run = await this.saveUpdate(storedRun?.run ?? convertSnapshotToRun(snapshot), snapshot);
-    await this.syncState.addImportedRun(run.id);
-    return run;
+    if (storedRun) return this.saveUpdate(storedRun.run, snapshot);
+    const isDeleted =
+      snapshot.revision < this.syncState.record.wipeRevision ||
+      (await this.savedRunStore.isRunDeleted(snapshot.runId));
+    return isDeleted ? null : this.saveUpdate(convertSnapshotToRun(snapshot), snapshot);
   }
 
   private async saveUpdate(run: Run, update: RunUpdate): Promise<Run> {

@@ -1,6 +1,7 @@
 import { computed, makeObservable } from 'mobx';
+import { KeyValueRepository } from '../../database/KeyValueRepository';
 import type { Database } from '../../database/openDatabase';
-import { WatchSyncRepository } from '../../database/WatchSyncRepository';
+import { WATCH_SYNC_KEY } from '../../database/schema';
 import type { HapticPattern } from '../../domain/run/getRunSignals';
 import type { Run } from '../../domain/run/Run';
 import type {
@@ -42,7 +43,10 @@ export class WatchStore {
     private readonly stores: CoreStores,
   ) {
     const { writeQueue } = stores;
-    this.syncState = new WatchSyncState(new WatchSyncRepository(database), writeQueue);
+    this.syncState = new WatchSyncState(
+      new KeyValueRepository(database, WATCH_SYNC_KEY),
+      writeQueue,
+    );
     this.link = new WatchLink(services, writeQueue, (watchId, message) =>
       this.handleMessage(watchId, message),
     );
@@ -142,7 +146,7 @@ export class WatchStore {
         if (message.runId === null) return;
         return this.answerMerge(watchId, message.runId, await this.merger.mergeSnapshot(message));
       case 'control':
-        return this.answerMerge(watchId, message.runId, await this.merger.mergeControl(message));
+        return this.handleControl(watchId, message);
       case 'ping':
         return this.answerPing(watchId, message);
       case 'pong':
@@ -156,10 +160,20 @@ export class WatchStore {
   }
 
   private async handleStatus(watchId: string, status: MessageOfType<'status'>): Promise<void> {
-    const runs = await this.merger.loadRuns(status.runs.map(({ runId }) => runId));
+    const phoneRuns = await this.merger.loadPhoneRuns(status.runs.map(({ runId }) => runId));
     const watch = this.syncState.findWatch(watchId);
-    if (watch) this.publisher.handleStatus(watch, status, runs);
-    this.joiner.handleStatus(watchId, status, runs);
+    if (watch) this.publisher.handleStatus(watch, status, phoneRuns);
+    this.joiner.handleStatus(watchId, status, phoneRuns.runs);
+  }
+
+  private async handleControl(watchId: string, control: MessageOfType<'control'>): Promise<void> {
+    const { id, runId } = control;
+    const run = await this.merger.mergeControl(control);
+    if (run || (await this.stores.savedRunStore.isRunDeleted(runId))) {
+      return this.answerMerge(watchId, runId, run);
+    }
+    // The phone failed to store this run. The watch keeps timing it, and need not resend the event.
+    this.link.sendMessages(watchId, [{ type: 'ack', runId, eventIds: [id] }]);
   }
 
   private answerMerge(watchId: string, runId: string, run: Run | null): void {

@@ -1,5 +1,5 @@
 import { action, compareStructural, makeObservable, observableRef, runInAction } from 'mobx';
-import type { WatchSyncRepository } from '../../database/WatchSyncRepository';
+import type { KeyValueRepository } from '../../database/KeyValueRepository';
 import {
   EMPTY_WATCH_SYNC_RECORD,
   type KnownWatch,
@@ -12,14 +12,14 @@ export class WatchSyncState {
   record: WatchSyncRecord = EMPTY_WATCH_SYNC_RECORD;
 
   constructor(
-    private readonly repository: WatchSyncRepository,
+    private readonly repository: KeyValueRepository<WatchSyncRecord>,
     private readonly writeQueue: WriteQueue,
   ) {
     makeObservable(this, { record: observableRef, updateRecord: action });
   }
 
   async load(): Promise<void> {
-    const storedRecord = await this.repository.record.loadValue();
+    const storedRecord = await this.repository.loadValue();
     runInAction(() => {
       this.record = storedRecord ?? EMPTY_WATCH_SYNC_RECORD;
     });
@@ -33,7 +33,7 @@ export class WatchSyncState {
     const record = { ...this.record, ...changes };
     if (compareStructural(record, this.record)) return;
     this.record = record;
-    this.writeQueue.enqueueWrite('watchSync', () => this.repository.record.saveValue(this.record));
+    this.writeQueue.enqueueWrite('watchSync', () => this.repository.saveValue(this.record));
   }
 
   updateWatch(watchId: string, changes: Partial<KnownWatch>): void {
@@ -50,21 +50,8 @@ export class WatchSyncState {
     await this.waitForWrites();
   }
 
-  async hasImportedRun(runId: string): Promise<boolean> {
-    return (await this.loadImportedRunIds()).includes(runId);
-  }
-
-  async addImportedRun(runId: string): Promise<void> {
-    const runIds = await this.loadImportedRunIds();
-    if (!runIds.includes(runId)) await this.repository.importedRunIds.saveValue([...runIds, runId]);
-  }
-
   /** Rejects unless every pending write of the app succeeds. */
   async waitForWrites(): Promise<void> {
     if (!(await this.writeQueue.flushWrites())) throw new Error('A pending database write failed');
-  }
-
-  private async loadImportedRunIds(): Promise<string[]> {
-    return (await this.repository.importedRunIds.loadValue()) ?? [];
   }
 }
