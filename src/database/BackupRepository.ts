@@ -1,4 +1,4 @@
-import { count, getTableColumns, ne, sql } from 'drizzle-orm';
+import { count, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import type { BatchItem } from 'drizzle-orm/batch';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Backup } from '../domain/backup/Backup';
@@ -8,6 +8,7 @@ import type { Run } from '../domain/run/Run';
 import type { StoredRun } from '../domain/run/RunAnchor';
 import type { Talk } from '../domain/talk/Talk';
 import { flattenTalks } from '../domain/talk/talkRecords';
+import type { WatchSyncRecord } from '../domain/watch/WatchSyncRecord';
 import { createRunRow } from './createRunRow';
 import type { Database } from './openDatabase';
 import { createOlderCondition, NEWEST_FIRST } from './runConditions';
@@ -65,12 +66,17 @@ export class BackupRepository {
     };
   }
 
-  async deleteAllRows(): Promise<void> {
+  /** Stores `wipeRecord` in the same transaction, so that no watch keeps what the phone deleted. */
+  async deleteAllRows(wipeRecord: WatchSyncRecord): Promise<void> {
     const { database } = this;
     await database.batch([
       database.delete(runs),
       database.delete(talks),
       database.delete(keyValues).where(ne(keyValues.key, WATCH_SYNC_KEY)),
+      database
+        .update(keyValues)
+        .set({ value: wipeRecord })
+        .where(eq(keyValues.key, WATCH_SYNC_KEY)),
     ]);
   }
 

@@ -126,6 +126,16 @@ describe('talks', () => {
     expect(watch.getTalkTitles()).toEqual([]);
   });
 
+  test('Delete all data queues none for an unreachable watch', async () => {
+    await setUpDevices();
+    await setReachable(false);
+    const getSentText = spyOnSentText();
+
+    await Promise.all([stores.dataStore.deleteAllData(), advanceTime(2000)]);
+
+    expect(getSentText()).not.toContain('Pitch');
+  });
+
   test('the free tier sends no cue', async () => {
     await setUpDevices();
 

@@ -90,9 +90,9 @@ export class DataStore {
         if (runStore.session) runStore.discardRun(runStore.session.run.id);
         runStore.closeRun();
         await this.flushWrites();
-        await watchStore.recordWipe();
-        await this.repository.deleteAllRows();
+        await this.repository.deleteAllRows(watchStore.createWipeRecord());
         this.publishReplacedData([]);
+        watchStore.publishWipe();
         await Promise.all([settingsStore.load(), counterStore.load()]);
         await this.repository.purgeDeletedContent();
       }),

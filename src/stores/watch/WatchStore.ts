@@ -4,11 +4,13 @@ import type { Database } from '../../database/openDatabase';
 import { WATCH_SYNC_KEY } from '../../database/schema';
 import type { HapticPattern } from '../../domain/run/getRunSignals';
 import type { Run } from '../../domain/run/Run';
+import { applyWipe } from '../../domain/watch/applyWipe';
 import type {
   CustomisableSignal,
   WatchHapticPatterns,
 } from '../../domain/watch/WatchHapticPatterns';
 import type { MessageOfType, WatchMessage } from '../../domain/watch/WatchMessage';
+import type { WatchSyncRecord } from '../../domain/watch/WatchSyncRecord';
 import type { Services } from '../../services/Services';
 import type { WatchDevice } from '../../services/WatchTransport';
 import type { CoreStores } from '../CoreStores';
@@ -125,9 +127,13 @@ export class WatchStore {
     return this.link.suspendInboxDuring(task);
   }
 
-  /** Makes every watch delete its runs when it is next in range. Rejects if the write fails. */
-  recordWipe(): Promise<void> {
-    return this.syncState.recordWipe();
+  createWipeRecord(): WatchSyncRecord {
+    return applyWipe(this.syncState.record);
+  }
+
+  /** The talks must be deleted by now, or the selected watch would be sent all of them again. */
+  publishWipe(): void {
+    this.syncState.updateRecord(this.createWipeRecord());
   }
 
   private async resync(): Promise<void> {

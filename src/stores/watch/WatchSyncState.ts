@@ -43,13 +43,6 @@ export class WatchSyncState {
     this.updateRecord({ watches });
   }
 
-  async recordWipe(): Promise<void> {
-    const revision = this.record.revision + 1;
-    const watches = this.record.watches.map((watch) => ({ ...watch, isInSync: false, talks: [] }));
-    this.updateRecord({ ...EMPTY_WATCH_SYNC_RECORD, revision, wipeRevision: revision, watches });
-    await this.waitForWrites();
-  }
-
   /** Rejects unless every pending write of the app succeeds. */
   async waitForWrites(): Promise<void> {
     if (!(await this.writeQueue.flushWrites())) throw new Error('A pending database write failed');
