@@ -1,4 +1,4 @@
-import { count, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, ne, notInArray, sql } from 'drizzle-orm';
 import type { BatchItem } from 'drizzle-orm/batch';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Backup } from '../domain/backup/Backup';
@@ -24,17 +24,22 @@ type Statement = BatchItem<'sqlite'>;
 export class BackupRepository {
   constructor(private readonly database: Database) {}
 
-  async countRuns(): Promise<number> {
-    const rows = await this.database.select({ runCount: count() }).from(runs);
+  async countRuns(excludedIds: string[] = []): Promise<number> {
+    const rows = await this.database
+      .select({ runCount: count() })
+      .from(runs)
+      .where(notInArray(runs.id, excludedIds));
     return rows[0]?.runCount ?? 0;
   }
 
   /** Returns the page after `previousRun`, newest first; an empty page after the last run. */
-  loadRunPage(previousRun?: Run): Promise<StoredRun[]> {
+  loadRunPage(excludedIds: string[], previousRun?: Run): Promise<StoredRun[]> {
     return this.database
       .select({ run: RUN_COLUMNS, anchor: runs.anchor })
       .from(runs)
-      .where(previousRun && createOlderCondition(previousRun))
+      .where(
+        and(notInArray(runs.id, excludedIds), previousRun && createOlderCondition(previousRun)),
+      )
       .orderBy(...NEWEST_FIRST)
       .limit(RUN_PAGE_SIZE);
   }

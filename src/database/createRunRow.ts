@@ -1,13 +1,9 @@
 import { getRunResult } from '../domain/results/getRunResult';
 import { isSpeakingTime } from '../domain/results/resultSamples';
+import { removeCues } from '../domain/run/removeCues';
 import type { Run } from '../domain/run/Run';
 import type { RunAnchor } from '../domain/run/RunAnchor';
-import type { RunPlan } from '../domain/run/RunPlan';
 import type { runs } from './schema';
-
-function removeCues(plan: RunPlan): RunPlan {
-  return { ...plan, sections: plan.sections.map((section) => ({ ...section, cue: null })) };
-}
 
 /** Adds the derived columns to `run`. A finished run is stored without its cue text. */
 export function createRunRow(run: Run, anchor: RunAnchor | null): typeof runs.$inferSelect {

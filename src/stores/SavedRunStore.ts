@@ -6,14 +6,16 @@ import type { Services } from '../services/Services';
 import { AsyncQuery } from './AsyncQuery';
 import type { WriteQueue } from './WriteQueue';
 
+/** By run id. `null` marks a pending deletion. */
+type UnwrittenRuns = Map<string, StoredRun | null>;
+
 /** Reads and writes single runs. A read returns a change whose write is still pending. */
 export class SavedRunStore {
   /** Each talk's newest result, by talk id. */
   readonly latestResults: AsyncQuery<Map<string, ResultTotals>>;
 
   private readonly resultsAtom = createAtom('results');
-  /** `null` marks a pending deletion. */
-  private readonly unwrittenRuns = new Map<string, StoredRun | null>();
+  private readonly unwrittenRuns: UnwrittenRuns = new Map();
 
   constructor(
     private readonly repository: RunRepository,
@@ -62,6 +64,15 @@ export class SavedRunStore {
 
   deleteRun(runId: string): void {
     this.enqueueRunWrite(runId, null, true);
+  }
+
+  getUnwrittenRuns(): UnwrittenRuns {
+    return new Map(this.unwrittenRuns);
+  }
+
+  /** Follows `WriteQueue.replaceAllWrites`, which drops the writes of these runs. */
+  clearUnwrittenRuns(): void {
+    this.unwrittenRuns.clear();
   }
 
   invalidateResults(): void {

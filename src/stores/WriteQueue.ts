@@ -38,6 +38,14 @@ export class WriteQueue {
     return this.lastFlush;
   }
 
+  /** Executes `write` in place of all pending writes. If it rejects, they stay pending. */
+  replaceAllWrites(write: Write): Promise<void> {
+    const replacement = this.lastFlush.then(write).then(() => this.pendingWrites.clear());
+    const resumeWrites = (): Promise<boolean> => this.executePendingWrites();
+    this.lastFlush = replacement.then(resumeWrites, resumeWrites);
+    return replacement;
+  }
+
   dispose(): void {
     this.pendingWrites.clear();
     clearTimeout(this.retryTimeout);

@@ -180,13 +180,17 @@ describe('a backup restored on another phone', () => {
 });
 
 describe('createBackup', () => {
-  test('writes no file while a change cannot be stored', async () => {
+  test('includes the changes that cannot be stored', async () => {
     const phone = await launchPhone(OLD_DATA);
-    await editTalkWhileWritesFail(phone);
+    phone.services.sqlDriver.shouldFail = ({ sql }) => !sql.startsWith('select');
+    phone.stores.talkStore.updateTalk('old-talk', { title: 'Pending title' });
+    phone.stores.runStore.discardRun('old-run');
+    await startQuickRun(phone, 1000);
 
-    await expect(createBackupText(phone)).rejects.toMatchObject({ reason: 'failedWrites' });
-
-    expect(phone.services.files.cachedFiles).toEqual([]);
+    expect(JSON.parse(await createBackupText(phone))).toMatchObject({
+      talks: [{ title: 'Pending title' }],
+      runs: [{ plan: { title: 'Quick start' } }],
+    });
   });
 });
 
@@ -317,6 +321,28 @@ describe('deleteAllData', () => {
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(await loadIds(phone)).toEqual([]);
+  });
+
+  test('drops the writes that keep failing', async () => {
+    const phone = await launchPhone(OLD_DATA);
+    phone.services.sqlDriver.shouldFail = ({ sql }) => sql.startsWith('insert');
+    phone.stores.talkStore.updateTalk('old-talk', { title: 'Pending title' });
+
+    await phone.stores.dataStore.deleteAllData();
+    allowWrites(phone);
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(await loadIds(phone)).toEqual([]);
+  });
+
+  test('keeps the current run if the deletion fails', async () => {
+    const phone = await launchPhone();
+    await startQuickRun(phone, 5000);
+    phone.services.sqlDriver.shouldFail = () => true;
+
+    await expect(phone.stores.dataStore.deleteAllData()).rejects.toThrow('Injected failure');
+
+    expect(phone.stores.runStore.session.state).toBe('running');
   });
 
   test('wipes a watch that comes into range only after a relaunch', async () => {

@@ -1,4 +1,5 @@
 import { getRunProgress, type SectionMark } from '../run/getRunProgress';
+import { removeCues } from '../run/removeCues';
 import type { Run } from '../run/Run';
 import type { StoredRun } from '../run/RunAnchor';
 import type { RunEvent } from '../run/RunEvent';
@@ -23,6 +24,7 @@ export function createRunRecords(storedRun: StoredRun, talkIds: ReadonlySet<stri
     run: {
       ...run,
       talkId: run.talkId !== null && talkIds.has(run.talkId) ? run.talkId : null,
+      plan: removeCues(run.plan),
       events: run.events.filter((event) => !hasUnknownSection(event, run)),
       state: endEvent ? 'ended' : 'abandoned',
       endedAt: endEvent && new Date(Date.parse(run.startedAt) + endEvent.atMs).toISOString(),

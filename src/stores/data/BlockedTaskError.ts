@@ -1,4 +1,4 @@
-/** The app's state forbids a backup, restore or deletion for now. No data has changed. */
+/** The app's state forbids a restore for now. No data has changed. */
 export class BlockedTaskError extends Error {
   constructor(readonly reason: 'unfinishedRun' | 'failedWrites') {
     super(`Data task blocked: ${reason}`);

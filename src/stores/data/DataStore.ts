@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { runInAction } from 'mobx';
 import { BackupRepository } from '../../database/BackupRepository';
 import type { Database } from '../../database/openDatabase';
 import type { Backup } from '../../domain/backup/Backup';
@@ -41,11 +42,12 @@ export class DataStore {
     return this.repository.countRuns();
   }
 
+  /** The file also holds the changes whose writes have failed. */
   createBackup(): Promise<WrittenBackup> {
     return this.taskRunner.runTask('createBackup', async (reportProgress) => {
       // Stores the present time of an unfinished run, as of which the backup holds it.
       this.stores.runStore.unfinishedSession?.updateRun({});
-      await this.flushWrites();
+      await this.stores.writeQueue.flushWrites();
       return this.writeBackupFile(reportProgress);
     });
   }
@@ -62,7 +64,7 @@ export class DataStore {
 
   /** Replaces all talks and runs. A rejection means that nothing changed. */
   restoreBackup(backup: Backup): Promise<void> {
-    const { runStore, watchStore } = this.stores;
+    const { runStore, watchStore, writeQueue } = this.stores;
     return this.taskRunner.runTask('restoreBackup', async (reportProgress) => {
       const commitRestore = await this.repository.prepareRestore(
         backup,
@@ -73,7 +75,7 @@ export class DataStore {
         this.checkNoUnfinishedRun();
         // An ended session or a pending write would store old data over the restored data.
         runStore.closeRun();
-        await this.flushWrites();
+        if (!(await writeQueue.flushWrites())) throw new BlockedTaskError('failedWrites');
         await commitRestore();
         this.publishReplacedData(backup.talks);
       });
@@ -82,17 +84,21 @@ export class DataStore {
 
   /** Keeps the entitlement, and the record from which the watches learn of the deletion. */
   deleteAllData(): Promise<void> {
-    const { counterStore, runStore, settingsStore, watchStore } = this.stores;
+    const { counterStore, runStore, savedRunStore, settingsStore, watchStore, writeQueue } =
+      this.stores;
     return this.taskRunner.runTask('deleteAllData', () =>
       watchStore.suspendSyncDuring(async () => {
         // This comes first because it frees storage, which the writes below need.
         this.services.files.deleteCachedFiles();
-        if (runStore.session) runStore.discardRun(runStore.session.run.id);
-        runStore.closeRun();
-        await this.flushWrites();
-        await this.repository.deleteAllRows(watchStore.createWipeRecord());
-        this.publishReplacedData([]);
-        watchStore.publishWipe();
+        await writeQueue.replaceAllWrites(() =>
+          this.repository.deleteAllRows(watchStore.createWipeRecord()),
+        );
+        runInAction(() => {
+          runStore.clearRun();
+          savedRunStore.clearUnwrittenRuns();
+          this.publishReplacedData([]);
+          watchStore.publishWipe();
+        });
         await Promise.all([settingsStore.load(), counterStore.load()]);
         await this.repository.purgeDeletedContent();
       }),
@@ -120,13 +126,18 @@ export class DataStore {
     const { talks } = this.stores.talkStore;
     const writer = new BackupWriter((text) => file.appendText(text), { exportedAt, talks });
 
-    const runCount = await this.repository.countRuns();
+    const unwrittenRunsById = this.stores.savedRunStore.getUnwrittenRuns();
+    const staleRowIds = [...unwrittenRunsById.keys()];
+    const unwrittenRuns = [...unwrittenRunsById.values()].filter((storedRun) => storedRun !== null);
+    writer.appendRuns(unwrittenRuns);
+
+    const runCount = unwrittenRuns.length + (await this.repository.countRuns(staleRowIds));
     const reportRunProgress = scaleProgress(reportProgress, 0, 0.9);
-    let page = await this.repository.loadRunPage();
+    let page = await this.repository.loadRunPage(staleRowIds);
     while (page.length > 0 && !writer.isFull) {
       writer.appendRuns(page);
       await reportRunProgress(writer.runCount / runCount);
-      page = await this.repository.loadRunPage(page.at(-1)?.run);
+      page = await this.repository.loadRunPage(staleRowIds, page.at(-1)?.run);
     }
     await writer.finishFile(scaleProgress(reportProgress, 0.9, 1));
     return { file, omittedRunCount: writer.isFull ? runCount - writer.runCount : 0 };
@@ -151,10 +162,6 @@ export class DataStore {
 
   private checkNoUnfinishedRun(): void {
     if (this.stores.runStore.unfinishedSession) throw new BlockedTaskError('unfinishedRun');
-  }
-
-  private async flushWrites(): Promise<void> {
-    if (!(await this.stores.writeQueue.flushWrites())) throw new BlockedTaskError('failedWrites');
   }
 
   /** Runs no query: a failed one would leave the old talks on screen, where an edit stores them. */

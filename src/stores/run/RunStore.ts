@@ -38,6 +38,7 @@ export class RunStore {
       startRun: action,
       openSession: action,
       closeRun: action,
+      clearRun: action,
       discardRun: action,
       updateTime: action,
       handleLifecycleChange: action,
@@ -109,6 +110,11 @@ export class RunStore {
   /** Releases a ready or ended run. An ended run can no longer be undone. */
   closeRun(): void {
     if (!this.unfinishedSession) this.currentRun = null;
+  }
+
+  /** Releases the current run in any state, and writes nothing. */
+  clearRun(): void {
+    this.currentRun = null;
   }
 
   /** Makes a finished `run` a result of `talkId`. */
