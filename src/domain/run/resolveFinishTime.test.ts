@@ -1,4 +1,3 @@
-import { runInThisContext } from 'node:vm';
 import { resolveFinishTime } from './resolveFinishTime';
 
 function getWallMs(hour, minute, second = 0) {
@@ -23,24 +22,11 @@ test.each([
   expect(resolveFinishTime(timeOfDay, wallMs)).toEqual({ ok: false, reason: expectedReason });
 });
 
-describe('at a change of daylight saving time in New York', () => {
-  // Jest gives a test a copy of `process.env`, whose `TZ` has no effect on `Date`.
-  const environment = runInThisContext('process.env');
-  const machineTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-
-  beforeAll(() => {
-    environment.TZ = 'America/New_York';
-  });
-
-  afterAll(() => {
-    environment.TZ = machineTimeZone;
-  });
-
-  test.each([
-    ['2027-11-07T01:50-04:00', { hour: 1, minute: 10 }],
-    ['2027-11-07T01:10-05:00', { hour: 1, minute: 30 }],
-    ['2027-03-14T01:50-05:00', { hour: 3, minute: 10 }],
-  ])('returns 20 minutes from %s to %j', (timestamp, timeOfDay) => {
-    expect(resolveFinishTime(timeOfDay, Date.parse(timestamp)).targetSec).toBe(1200);
-  });
+// jest.config.js sets the time zone to Europe/Berlin.
+test.each([
+  ['2027-10-31T02:50+02:00', { hour: 2, minute: 10 }],
+  ['2027-10-31T02:10+01:00', { hour: 2, minute: 30 }],
+  ['2027-03-28T01:50+01:00', { hour: 3, minute: 10 }],
+])('returns 20 minutes from %s to %j at a daylight saving change', (timestamp, timeOfDay) => {
+  expect(resolveFinishTime(timeOfDay, Date.parse(timestamp)).targetSec).toBe(1200);
 });
