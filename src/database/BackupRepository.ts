@@ -10,11 +10,12 @@ import type { Talk } from '../domain/talk/Talk';
 import { flattenTalks } from '../domain/talk/talkRecords';
 import type { WatchSyncRecord } from '../domain/watch/WatchSyncRecord';
 import { createRunRow } from './createRunRow';
+import { WATCH_SYNC_KEY } from './KeyValueRepository';
 import type { Database } from './openDatabase';
 import { createOlderCondition, NEWEST_FIRST } from './runConditions';
 import { RUN_COLUMNS } from './RunRepository';
 import { createAllTombstonesInsert } from './runTombstones';
-import { keyValues, runs, sections, speakers, talks, WATCH_SYNC_KEY } from './schema';
+import { keyValues, runs, sections, speakers, talks } from './schema';
 
 const RUN_PAGE_SIZE = 50;
 

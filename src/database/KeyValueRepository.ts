@@ -2,6 +2,9 @@ import { eq } from 'drizzle-orm';
 import type { Database } from './openDatabase';
 import { keyValues } from './schema';
 
+/** The one key that "Delete all data" keeps. */
+export const WATCH_SYNC_KEY = 'watchSync';
+
 /** Reads and writes the JSON value of one `key`. */
 export class KeyValueRepository<Value> {
   constructor(

@@ -72,6 +72,3 @@ export const keyValues = sqliteTable('key_values', {
   key: text('key').notNull(),
   value: text('value', { mode: 'json' }).notNull(),
 });
-
-/** The one key of `keyValues` that "Delete all data" keeps. */
-export const WATCH_SYNC_KEY = 'watchSync';

@@ -1,7 +1,6 @@
 import { computed, makeObservable } from 'mobx';
-import { KeyValueRepository } from '../../database/KeyValueRepository';
+import { KeyValueRepository, WATCH_SYNC_KEY } from '../../database/KeyValueRepository';
 import type { Database } from '../../database/openDatabase';
-import { WATCH_SYNC_KEY } from '../../database/schema';
 import type { HapticPattern } from '../../domain/run/getRunSignals';
 import type { Run } from '../../domain/run/Run';
 import { applyWipe } from '../../domain/watch/applyWipe';
