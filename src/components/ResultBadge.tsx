@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isBelowMinTargetShare } from '../domain/results/getRunOutcome';
-import type { ResultTotals } from '../domain/results/getRunResult';
+import type { ResultTotals } from '../domain/results/RunSummary';
 import { formatDuration } from '../domain/time/formatDuration';
 import { Badge } from './Badge';
 import { DeltaBadge } from './DeltaBadge';
@@ -9,8 +8,8 @@ import { DeltaBadge } from './DeltaBadge';
 export function ResultBadge({ result }: { result: ResultTotals }): ReactElement {
   const { t } = useTranslation();
   const deltaSec = result.durationSec - result.targetSec;
-  if (result.state === 'abandoned') return <Badge label={t('results.outcomes.abandoned')} />;
-  if (isBelowMinTargetShare(result)) {
+  if (result.outcome === 'abandoned') return <Badge label={t('results.outcomes.abandoned')} />;
+  if (result.outcome === 'endedEarly' && deltaSec < 0) {
     return <Badge label={t('results.endedEarlyBy', { duration: formatDuration(-deltaSec) })} />;
   }
   return <DeltaBadge deltaSec={deltaSec} />;

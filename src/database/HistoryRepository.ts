@@ -21,7 +21,7 @@ const SUMMARY_COLUMNS = {
   isPartial: runs.isPartial,
   startedAt: runs.startedAt,
   title: runs.title,
-  state: runs.state,
+  outcome: runs.outcome,
   durationSec: runs.durationSec,
   targetSec: runs.targetSec,
 };

@@ -1,6 +1,6 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
-import type { ResultTotals } from '../domain/results/getRunResult';
+import type { ResultTotals } from '../domain/results/RunSummary';
 import type { StoredRun } from '../domain/run/RunAnchor';
 import { createRunRow } from './createRunRow';
 import type { Database } from './openDatabase';
@@ -57,9 +57,9 @@ export class RunRepository {
       .orderBy(...NEWEST_FIRST)
       .limit(1);
     const latestRuns = alias(runs, 'latest_runs');
-    const { state, durationSec, targetSec } = latestRuns;
+    const { outcome, durationSec, targetSec } = latestRuns;
     const rows = await this.database
-      .select({ talkId: talks.id, result: { state, durationSec, targetSec } })
+      .select({ talkId: talks.id, result: { outcome, durationSec, targetSec } })
       .from(talks)
       .innerJoin(latestRuns, eq(latestRuns.id, latestRunId));
     return new Map(rows.map((row) => [row.talkId, row.result]));

@@ -1,5 +1,6 @@
+import { getRunOutcome } from '../domain/results/getRunOutcome';
 import { getRunResult } from '../domain/results/getRunResult';
-import { isSpeakingTime } from '../domain/results/resultSamples';
+import { isSectionSample } from '../domain/results/resultSamples';
 import { removeCues } from '../domain/run/removeCues';
 import type { Run } from '../domain/run/Run';
 import type { RunAnchor } from '../domain/run/RunAnchor';
@@ -7,17 +8,19 @@ import type { runs } from './schema';
 
 /** Adds the derived columns to `run`. A finished run is stored without its cue text. */
 export function createRunRow(run: Run, anchor: RunAnchor | null): typeof runs.$inferSelect {
-  const { state, durationSec, targetSec, sections } = getRunResult(run);
+  const result = getRunResult(run);
+  const { state, durationSec, targetSec, sections } = result;
   return {
     ...run,
     anchor,
     plan: state === 'ended' || state === 'abandoned' ? removeCues(run.plan) : run.plan,
     title: run.plan.title,
     state,
+    outcome: getRunOutcome(result),
     durationSec,
     targetSec,
     sectionDeltas: Object.fromEntries(
-      sections.filter(isSpeakingTime).map(({ section, deltaSec }) => [section.id, deltaSec]),
+      sections.filter(isSectionSample).map(({ section, deltaSec }) => [section.id, deltaSec]),
     ),
   };
 }

@@ -1,4 +1,5 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { RunOutcome } from '../domain/results/getRunOutcome';
 import type { RunState } from '../domain/results/getRunResult';
 import type { PreflightResult, RecoveryDecision, RunMode, RunSource } from '../domain/run/Run';
 import type { RunAnchor } from '../domain/run/RunAnchor';
@@ -55,6 +56,7 @@ export const runs = sqliteTable('runs', {
   // Derived from `plan` and `events` at each write, so that lists and statistics parse neither.
   title: text('title').notNull(),
   state: text('state').$type<RunState>().notNull(),
+  outcome: text('outcome').$type<RunOutcome>().notNull(),
   durationSec: integer('duration_sec').notNull(),
   targetSec: integer('target_sec').notNull(),
   /** `deltaSec` by section id, for the sections with speaking time. */

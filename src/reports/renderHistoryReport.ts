@@ -108,8 +108,8 @@ function renderResults(locale: ReportLocale, { summaries, resultCount }: History
     {
       heading: t('report.difference'),
       className: 'number',
-      renderCell: ({ state, durationSec, targetSec }) =>
-        state === 'abandoned'
+      renderCell: ({ outcome, durationSec, targetSec }) =>
+        outcome === 'abandoned'
           ? t('results.outcomes.abandoned')
           : renderDelta(durationSec - targetSec),
     },

@@ -1,6 +1,6 @@
 import { createAtom } from 'mobx';
 import type { RunRepository } from '../database/RunRepository';
-import type { ResultTotals } from '../domain/results/getRunResult';
+import type { ResultTotals } from '../domain/results/RunSummary';
 import type { StoredRun } from '../domain/run/RunAnchor';
 import type { Services } from '../services/Services';
 import { AsyncQuery } from './AsyncQuery';

@@ -282,7 +282,7 @@ describe('a shared talk', () => {
     await importTalk(services, formatTalkFile(buildTalk({ sections }), EXPORTED_AT));
 
     expect(services.dialogs.openDialog.message).toBe(
-      '“Test talk” has 6 sections. Without Pro, a talk can have 5. Nothing was imported.',
+      '“Test talk” has 6 sections. Without Pro, a talk can have 5. No talk was created.',
     );
     expect((await loadUserData(services)).talks).toEqual([]);
   });

@@ -55,6 +55,15 @@ describe('finish by a clock time', () => {
     expect(getTimerText()).toBe('20:00');
   });
 
+  test('shows the finish time during the run', async () => {
+    await enterQuickFinishTime('16:30');
+    await advanceTime(20_600);
+
+    await pressButton('Start');
+
+    expect(screen.getByText('Finish by 16:30')).toBeOnTheScreen();
+  });
+
   test('has no Pause, also after a kill', async () => {
     const services = await enterQuickFinishTime('16:30');
     await pressButton('Start');

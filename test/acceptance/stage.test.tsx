@@ -13,6 +13,15 @@ test('shows 0:40 to spare when a 5:00 section ends at 4:20', async () => {
   expect(screen.getByText('0:40 to spare')).toBeOnTheScreen();
 });
 
+test('does not show time to spare for a talk that was cut off', async () => {
+  await startPitch();
+  await advanceTime(857_000);
+
+  await pressButton('End');
+
+  expect(screen.getByText('Ended 0:43 early')).toBeOnTheScreen();
+});
+
 describe('speakers', () => {
   test.each([
     ['portrait', { width: 390, height: 844 }],

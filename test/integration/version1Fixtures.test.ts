@@ -48,7 +48,7 @@ const EXPECTED_RUNS = [
       state: 'ended',
       durationSec: 615,
       targetSec: 660,
-      sectionDeltas: { opening: 70, demo: -50, ask: -5 },
+      sectionDeltas: { opening: 70, ask: -5 },
       preflight: { visual: true, haptic: false, audio: null },
       recoveryPlans: [{ accepted: true, cuts: [{ sectionId: 'demo', fromSec: 420, toSec: 360 }] }],
     },

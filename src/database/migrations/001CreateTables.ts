@@ -44,6 +44,7 @@ export const CREATE_TABLES = [
     abandoned_at_ms INTEGER,
     title TEXT NOT NULL,
     state TEXT NOT NULL,
+    outcome TEXT NOT NULL,
     duration_sec INTEGER NOT NULL,
     target_sec INTEGER NOT NULL,
     section_deltas TEXT NOT NULL,

@@ -1,9 +1,11 @@
 import type { Run } from '../run/Run';
-import type { RunResult } from './getRunResult';
+import type { RunOutcome } from './getRunOutcome';
+
+export type ResultTotals = { outcome: RunOutcome; durationSec: number; targetSec: number };
 
 /** The fields of a run that lists show; they are read without parsing its plan or events. */
 export type RunSummary = Pick<
   Run,
   'id' | 'talkId' | 'mode' | 'source' | 'isPartial' | 'startedAt'
 > &
-  Pick<RunResult, 'state' | 'durationSec' | 'targetSec'> & { title: string };
+  ResultTotals & { title: string };

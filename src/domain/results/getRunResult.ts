@@ -33,14 +33,14 @@ export type RunResult = Pick<Run, 'mode' | 'isPartial'> & {
   sections: SectionResult[];
 };
 
-export type ResultTotals = Pick<RunResult, 'state' | 'durationSec' | 'targetSec'>;
-
 /** End in the last section finishes the talk, unless the run is too short to count. */
 function hasEndedEarly(progress: RunProgress): boolean {
-  const { elapsedMs, lastAppliedEvent, sectionIndex, sections, state, targetSec } = progress;
+  const { elapsedMs, lastAppliedEvent, sectionIndex, sections, targetSec } = progress;
   if (sectionIndex < sections.length - 1) return true;
-  const totals = { state, durationSec: floorToSeconds(elapsedMs), targetSec };
-  return lastAppliedEvent?.action === 'end' && isBelowMinTargetShare(totals);
+  return (
+    lastAppliedEvent?.action === 'end' &&
+    isBelowMinTargetShare(floorToSeconds(elapsedMs), targetSec)
+  );
 }
 
 function getSectionStatus(progress: RunProgress, index: number): SectionStatus {

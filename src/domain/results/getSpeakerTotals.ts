@@ -1,5 +1,6 @@
 import { sumBy } from '../sumBy';
 import type { SectionResult } from './getRunResult';
+import { isSectionPresented } from './isSectionPresented';
 
 export type SpeakerTotal = {
   speaker: string;
@@ -12,9 +13,10 @@ export type SpeakerTotal = {
   isMeasured: boolean;
 };
 
+/** A section that was not presented adds no planned time, which would read as time saved. */
 function sumTimes(sections: readonly SectionResult[]): { plannedSec: number; actualSec: number } {
   return {
-    plannedSec: sumBy(sections, ({ section }) => section.plannedSec),
+    plannedSec: sumBy(sections.filter(isSectionPresented), ({ section }) => section.plannedSec),
     actualSec: sumBy(sections, ({ actualSec }) => actualSec),
   };
 }

@@ -18,6 +18,7 @@ import { sumPlannedSec } from '../../domain/talk/sumPlannedSec';
 import type { Section, Talk } from '../../domain/talk/Talk';
 import { updateDefaultMinimums } from '../../domain/talk/updateDefaultMinimums';
 import { formatDuration } from '../../domain/time/formatDuration';
+import { resetToHomeAndOpen } from '../../navigation/resetToHomeAndOpen';
 import { useAppNavigation } from '../../navigation/routes';
 
 type RehearsalTimesPreviewProps = { talk: Talk; rehearsedSections: RehearsedSection[] };
@@ -51,7 +52,7 @@ export const RehearsalTimesPreview = observer(function RehearsalTimesPreview({
   function applySections(): void {
     // The second tap of a double tap arrives while the sheet closes.
     if (!navigation.isFocused()) return;
-    navigation.goBack();
+    resetToHomeAndOpen(navigation, { name: 'TalkEditor', params: { talkId: talk.id } });
     talkStore.updateTalk(talk.id, { sections: updateDefaultMinimums(talk.sections, sections) });
   }
 

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { ResultBadge } from '../../components/ResultBadge';
 import { SplitRow } from '../../components/SplitRow';
 import { useStores } from '../../components/StoresContext';
+import { getRunOutcome } from '../../domain/results/getRunOutcome';
 import type { RunResult } from '../../domain/results/getRunResult';
 import type { Run } from '../../domain/run/Run';
 import { formatDuration } from '../../domain/time/formatDuration';
@@ -27,7 +28,7 @@ export const ResultHeading = observer(function ResultHeading({
       </AppText>
       <SplitRow>
         <AppText variant="display">{formatDuration(result.durationSec)}</AppText>
-        <ResultBadge result={result} />
+        <ResultBadge result={{ ...result, outcome: getRunOutcome(result) }} />
       </SplitRow>
       <AppText variant="caption" colour="textSecondary">
         {joinDetails([

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TimerDisplaySettings } from '../../components/TimerDisplaySettings';
 import { useAppNavigation } from '../../navigation/routes';
 import type { RunScreenStore } from '../../stores/run/RunScreenStore';
+import { FinishTimeText } from './FinishTimeText';
 import { RunButton } from './RunButton';
 import { RunPanel } from './RunPanel';
 import { TargetAdjuster } from './TargetAdjuster';
@@ -25,6 +26,7 @@ export const OptionsPanel = observer(function OptionsPanel({
         </>
       }
     >
+      <FinishTimeText run={screenStore.run} />
       {screenStore.session && <TargetAdjuster session={screenStore.session} />}
       <TimerDisplaySettings />
     </RunPanel>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
+import { FinishTimeText } from './FinishTimeText';
 import { MainTimer } from './MainTimer';
 import { NextSectionText } from './NextSectionText';
 import { PermissionNotice } from './PermissionNotice';
@@ -47,6 +48,7 @@ export const PortraitLayout = observer(function PortraitLayout({
             <RunNotices screenStore={screenStore} />
             <SectionDetails figures={run.figures} />
             <NextSectionText figures={run.figures} />
+            <FinishTimeText run={run} />
             <PermissionNotice />
             {(run.state === 'ready' || run.state === 'paused') && (
               <RunText size="small" style={styles.hint}>

@@ -1,5 +1,6 @@
 import { action, compareShallow, computed, computedStruct, makeObservable } from 'mobx';
 import { canAddSection } from '../../domain/entitlement/tierRules';
+import { getSectionsForTarget } from '../../domain/talk/getSectionsForTarget';
 import { getUnusedName, type NameFormatter } from '../../domain/talk/getUnusedName';
 import { appendSection } from '../../domain/talk/sectionEdits';
 import type { Section, Talk } from '../../domain/talk/Talk';
@@ -22,7 +23,11 @@ export class TalkEditorStore {
   ) {
     this.draft = new FormDraft({
       getValues: () => ({ title: editedTalk.talk.title, targetSec: editedTalk.talk.targetSec }),
-      saveValues: (values) => editedTalk.updateTalk(values),
+      saveValues: (values) =>
+        editedTalk.updateTalk({
+          ...values,
+          sections: getSectionsForTarget(editedTalk.talk, values.targetSec),
+        }),
       formatValues: formatTalkForm,
       validateTexts: validateTalkForm,
     });

@@ -39,6 +39,10 @@ export class ReadyRun {
     return getRunProgress(this.plan, [], 0);
   }
 
+  get finishWallMs(): number | null {
+    return this.setup.finishTime?.wallMs ?? null;
+  }
+
   /** False once the finish time has passed. */
   get canStart(): boolean {
     return this.plan.targetSec >= MIN_DURATION_SEC;

@@ -79,6 +79,14 @@ export class RunFigures {
     return getSectionEndSec(this.source.progress) - this.elapsedSec;
   }
 
+  /** The used part of the current section, from 0 to 1. An only section spans the whole target. */
+  get sectionFillRatio(): number {
+    if (this.plan.sections.length === 1)
+      return Math.min(1, this.elapsedSec / Math.max(1, this.targetSec));
+    const { plannedSec } = getElement(this.adjustedSections, this.sectionIndex);
+    return 1 - Math.max(0, this.sectionRemainingSec) / plannedSec;
+  }
+
   /** The next speaker's section, once the handoff is near. */
   get handoffSection(): RunSection | null {
     const isNear = this.sectionRemainingSec <= HANDOFF_NOTICE_SEC;

@@ -87,6 +87,12 @@ export class RunSession {
     return getAcknowledgedOverrunSec(this.run);
   }
 
+  /** The finish time after target changes. It is a whole minute, but `targetSec` was rounded. */
+  get finishWallMs(): number | null {
+    const endWallMs = Date.parse(this.run.startedAt) + this.figures.targetSec * 1000;
+    return this.plan.hasFinishTime ? Math.round(endWallMs / 60_000) * 60_000 : null;
+  }
+
   get isBehindPlan(): boolean {
     return shouldOfferRecovery(this.progress, this.acknowledgedOverrunSec);
   }
