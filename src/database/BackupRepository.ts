@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, ne, notInArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, notInArray, sql } from 'drizzle-orm';
 import type { BatchItem } from 'drizzle-orm/batch';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Backup } from '../domain/backup/Backup';
@@ -9,11 +9,12 @@ import type { StoredRun } from '../domain/run/RunAnchor';
 import type { Talk } from '../domain/talk/Talk';
 import { flattenTalks } from '../domain/talk/talkRecords';
 import type { WatchSyncRecord } from '../domain/watch/WatchSyncRecord';
+import { countRuns } from './countRuns';
 import { createRunRow } from './createRunRow';
 import { WATCH_SYNC_KEY } from './KeyValueRepository';
 import type { Database } from './openDatabase';
+import { STORED_RUN_COLUMNS } from './runColumns';
 import { createOlderCondition, NEWEST_FIRST } from './runConditions';
-import { RUN_COLUMNS } from './RunRepository';
 import { createAllTombstonesInsert } from './runTombstones';
 import { keyValues, runs, sections, speakers, talks } from './schema';
 
@@ -25,18 +26,14 @@ type Statement = BatchItem<'sqlite'>;
 export class BackupRepository {
   constructor(private readonly database: Database) {}
 
-  async countRuns(excludedIds: string[] = []): Promise<number> {
-    const rows = await this.database
-      .select({ runCount: count() })
-      .from(runs)
-      .where(notInArray(runs.id, excludedIds));
-    return rows[0]?.runCount ?? 0;
+  countRuns(excludedIds: string[] = []): Promise<number> {
+    return countRuns(this.database, notInArray(runs.id, excludedIds));
   }
 
   /** Returns the page after `previousRun`, newest first; an empty page after the last run. */
   loadRunPage(excludedIds: string[], previousRun?: Run): Promise<StoredRun[]> {
     return this.database
-      .select({ run: RUN_COLUMNS, anchor: runs.anchor })
+      .select(STORED_RUN_COLUMNS)
       .from(runs)
       .where(
         and(notInArray(runs.id, excludedIds), previousRun && createOlderCondition(previousRun)),

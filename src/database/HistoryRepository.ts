@@ -1,30 +1,18 @@
-import { and, count, not, type SQL } from 'drizzle-orm';
-import { getElement } from '../domain/getElement';
+import { and, not, type SQL } from 'drizzle-orm';
 import type { RunFilter } from '../domain/results/RunFilter';
 import type { RunSummary } from '../domain/results/RunSummary';
 import type { Run } from '../domain/run/Run';
+import { countRuns } from './countRuns';
 import type { Database } from './openDatabase';
+import { RUN_COLUMNS, SUMMARY_COLUMNS } from './runColumns';
 import {
   createFilterCondition,
   createOlderCondition,
   IS_ENDED,
+  IS_UNFINISHED,
   NEWEST_FIRST,
 } from './runConditions';
-import { IS_UNFINISHED, RUN_COLUMNS } from './RunRepository';
 import { runs } from './schema';
-
-const SUMMARY_COLUMNS = {
-  id: runs.id,
-  talkId: runs.talkId,
-  mode: runs.mode,
-  source: runs.source,
-  isPartial: runs.isPartial,
-  startedAt: runs.startedAt,
-  title: runs.title,
-  outcome: runs.outcome,
-  durationSec: runs.durationSec,
-  targetSec: runs.targetSec,
-};
 
 /** At most `limit` runs that are older than `before`; without `before`, the newest. */
 type RunPage = { limit: number; before?: Run };
@@ -41,8 +29,8 @@ export class HistoryRepository {
   async countResults(filter: RunFilter): Promise<number> {
     const condition = createFilterCondition(filter);
     const [runCount, unfinishedCount] = await Promise.all([
-      this.countRuns(condition),
-      this.countRuns(and(condition, IS_UNFINISHED)),
+      countRuns(this.database, condition),
+      countRuns(this.database, and(condition, IS_UNFINISHED)),
     ]);
     return runCount - unfinishedCount;
   }
@@ -63,11 +51,6 @@ export class HistoryRepository {
 
   loadEndedRuns(talkId: string, page: RunPage): Promise<Run[]> {
     return this.loadRuns(and(createFilterCondition({ talkId, mode: null }), IS_ENDED), page);
-  }
-
-  private async countRuns(condition: SQL | undefined): Promise<number> {
-    const rows = await this.database.select({ runCount: count() }).from(runs).where(condition);
-    return getElement(rows, 0).runCount;
   }
 
   private async loadRuns(condition: SQL | undefined, { limit, before }: RunPage): Promise<Run[]> {

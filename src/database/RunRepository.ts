@@ -4,29 +4,10 @@ import type { ResultTotals } from '../domain/results/RunSummary';
 import type { StoredRun } from '../domain/run/RunAnchor';
 import { createRunRow } from './createRunRow';
 import type { Database } from './openDatabase';
-import { IS_ENDED, NEWEST_FIRST } from './runConditions';
+import { STORED_RUN_COLUMNS } from './runColumns';
+import { IS_ENDED, IS_UNFINISHED, NEWEST_FIRST } from './runConditions';
 import { createTombstoneInsert, getTombstoneKey } from './runTombstones';
 import { keyValues, runs, talks } from './schema';
-
-/** The selection that yields a `Run`. */
-export const RUN_COLUMNS = {
-  id: runs.id,
-  talkId: runs.talkId,
-  mode: runs.mode,
-  source: runs.source,
-  isPartial: runs.isPartial,
-  startedAt: runs.startedAt,
-  plan: runs.plan,
-  events: runs.events,
-  recoveryPlans: runs.recoveryPlans,
-  preflight: runs.preflight,
-  abandonedAtMs: runs.abandonedAtMs,
-};
-
-// SQLite uses the partial index `unfinished_runs` only for these literals, not for parameters.
-export const IS_UNFINISHED = sql`${runs.state} IN ('running', 'paused')`;
-
-const STORED_RUN_COLUMNS = { run: RUN_COLUMNS, anchor: runs.anchor };
 
 export class RunRepository {
   constructor(private readonly database: Database) {}

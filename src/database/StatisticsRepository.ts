@@ -1,6 +1,6 @@
 import { and, count, eq, sql } from 'drizzle-orm';
 import { getElement } from '../domain/getElement';
-import { MIN_TARGET_SHARE } from '../domain/results/getRunOutcome';
+import { MIN_TARGET_RATIO } from '../domain/results/getRunOutcome';
 import { getTalkAverages, type TalkAverages } from '../domain/results/getTalkAverages';
 import type { RunFilter } from '../domain/results/RunFilter';
 import type {
@@ -21,7 +21,7 @@ const IS_LIVE = eq(runs.mode, 'live');
 const COUNTS_TOWARD_TOTALS = and(
   IS_ENDED,
   eq(runs.isPartial, false),
-  sql`${runs.durationSec} >= ${runs.targetSec} * ${MIN_TARGET_SHARE}`,
+  sql`${runs.durationSec} >= ${runs.targetSec} * ${MIN_TARGET_RATIO}`,
 );
 
 /** Aggregates the derived columns of `runs`, and reads no plan or event. */

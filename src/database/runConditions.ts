@@ -8,6 +8,9 @@ export const NEWEST_FIRST = [desc(runs.startedAt), desc(runs.id)];
 
 export const IS_ENDED = eq(runs.state, 'ended');
 
+// SQLite uses the partial index `unfinished_runs` only for these literals, not for parameters.
+export const IS_UNFINISHED = sql`${runs.state} IN ('running', 'paused')`;
+
 export function createFilterCondition({ talkId, mode }: RunFilter): SQL | undefined {
   return and(
     talkId === null ? undefined : eq(runs.talkId, talkId),
