@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+import { createSerialQueue } from '../domain/createSerialQueue';
 import type { NotificationPermission, NotificationService } from '../services/NotificationService';
-import { createSerialQueue } from './createSerialQueue';
 import { deviceModule } from './deviceModule';
 import { prepareNotificationRequest } from './prepareNotificationRequest';
 

@@ -1,6 +1,6 @@
 import { open } from '@op-engineering/op-sqlite';
+import { createSerialQueue } from '../domain/createSerialQueue';
 import type { SqlDriver, SqlValue } from '../services/SqlDriver';
-import { createSerialQueue } from './createSerialQueue';
 import { deviceModule } from './deviceModule';
 
 export async function openDeviceSqlDriver(): Promise<SqlDriver> {

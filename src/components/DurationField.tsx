@@ -9,7 +9,7 @@ import { TextField, type TextFieldProps } from './TextField';
 // No numeric keyboardType on Android has a colon; `visible-password` adds a digit row to the letters.
 const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'numbers-and-punctuation';
 
-/** Matches the texts on the way to a clock value: an empty field, `4:` and `4:3`. */
+/** Matches the incomplete prefixes of a clock value: an empty field, `4:` and `4:3`. */
 const INCOMPLETE_DURATION = /^$|^\d[\d:]*:\d?$/;
 
 type DurationFieldProps = TextFieldProps & {

@@ -4,6 +4,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { Footnote } from './Footnote';
 
 type RowGroupProps = { title?: string; note?: string; children: ReactNode };
 
@@ -25,11 +26,7 @@ export function RowGroup({ title, note, children }: RowGroupProps): ReactElement
           </View>
         ))}
       </Card>
-      {note !== undefined && (
-        <AppText variant="caption" colour="textSecondary" style={styles.note}>
-          {note}
-        </AppText>
-      )}
+      {note !== undefined && <Footnote>{note}</Footnote>}
     </View>
   );
 }
@@ -39,5 +36,4 @@ const useStyles = createThemedStyles((colours) => ({
   title: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
   card: { gap: 0, paddingVertical: 0 },
   separator: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colours.separator },
-  note: { paddingHorizontal: SPACING.xs },
 }));

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BYTES_PER_MEGABYTE, FILE_FORMATS, type FileKind } from '../domain/backup/fileFormats';
+import { getMaxMegabytes, type FileKind } from '../domain/backup/fileFormats';
 import { InvalidFileError } from '../domain/backup/InvalidFileError';
 import { BlockedTaskError } from '../stores/data/BlockedTaskError';
 import { useServices } from './ServicesContext';
@@ -15,7 +15,7 @@ function describeInvalidFile(
   expectedKind: FileKind,
 ): string {
   if (reason === 'tooLarge' || reason === 'otherFileKind') {
-    const megabytes = FILE_FORMATS[expectedKind].maxBytes / BYTES_PER_MEGABYTE;
+    const megabytes = getMaxMegabytes(expectedKind);
     return t(`data.causes.${reason}.${expectedKind}`, { megabytes });
   }
   return t(`data.causes.${reason}`, { location });

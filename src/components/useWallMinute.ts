@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
+import { floorToMinute, MINUTE_MS } from '../domain/time/floorToMinute';
 import { useServices } from './ServicesContext';
-
-const MINUTE_MS = 60_000;
 
 /** Returns the start of the current wall-clock minute. It updates only in the foreground. */
 export function useWallMinute(): number {
@@ -25,5 +24,5 @@ export function useWallMinute(): number {
     };
   }, [clock, lifecycle]);
 
-  return wallMs - (wallMs % MINUTE_MS);
+  return floorToMinute(wallMs);
 }

@@ -1,11 +1,9 @@
 import type { TFunction } from 'i18next';
 import { getRunOutcome } from '../domain/results/getRunOutcome';
 import type { RunResult } from '../domain/results/getRunResult';
-import type { Run } from '../domain/run/Run';
+import { PREFLIGHT_CHECKS, type Run } from '../domain/run/Run';
 import { formatDuration } from '../domain/time/formatDuration';
 import { joinDetails } from './joinDetails';
-
-const PREFLIGHT_CHECKS = ['visual', 'haptic', 'audio'] as const;
 
 /** Returns one sentence for each circumstance that affects how `result` is to be read. */
 export function describeRunRemarks(t: TFunction, run: Run, result: RunResult): string[] {

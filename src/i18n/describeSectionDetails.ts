@@ -1,13 +1,14 @@
 import type { TFunction } from 'i18next';
 import type { RunSection } from '../domain/run/RunPlan';
+import { getSlideRange } from '../domain/talk/getSlideRange';
 import { joinDetails } from './joinDetails';
 
 type SectionDetails = Pick<RunSection, 'speaker' | 'slideFrom' | 'slideTo'>;
 
-function describeSlides(t: TFunction, { slideFrom, slideTo }: SectionDetails): string | null {
-  const from = slideFrom ?? slideTo;
-  const to = slideTo ?? slideFrom;
-  if (from === null || to === null) return null;
+function describeSlides(t: TFunction, details: SectionDetails): string | null {
+  const range = getSlideRange(details);
+  if (!range) return null;
+  const { from, to } = range;
   return from === to ? t('common.slide', { slide: from }) : t('common.slideRange', { from, to });
 }
 

@@ -16,11 +16,11 @@ type ReportDocument = {
   body: (Html | false)[];
 };
 
-export type TableColumn<Row> = {
+type TableColumn<Row> = {
   heading: string;
   /** The CSS class, which sets the column's width and alignment. */
   className: 'name' | 'label' | 'number' | 'bars';
-  renderCell: (row: Row, index: number) => Html | string | number | null;
+  renderCell: (row: Row, index: number) => Html | string | number;
 };
 
 export function getBarClassName(isOver: boolean): string {
@@ -37,12 +37,7 @@ export function renderFootnote(text: string): Html {
   return renderHtml`<p class="secondary">${text}</p>`;
 }
 
-/** A column that is `false` is left out. */
-export function renderTable<Row>(
-  rows: readonly Row[],
-  optionalColumns: (TableColumn<Row> | false)[],
-): Html {
-  const columns = optionalColumns.filter((column) => column !== false);
+export function renderTable<Row>(rows: readonly Row[], columns: TableColumn<Row>[]): Html {
   const headings = columns.map(
     ({ className, heading }) => renderHtml`<th class="${className}">${heading}</th>`,
   );

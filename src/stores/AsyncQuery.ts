@@ -34,6 +34,7 @@ export class AsyncQuery<Value> {
       settleRequest: action,
     });
     onBecomeObserved(this, 'state', () => {
+      // Reading `retryCount` makes `retry` start a new request.
       this.disposeAutorun = autorun(() => this.startRequest(this.retryCount));
     });
     onBecomeUnobserved(this, 'state', () => this.disposeAutorun?.());

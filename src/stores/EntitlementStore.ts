@@ -10,6 +10,7 @@ import { normalizePurchaseToken } from '../domain/entitlement/purchaseToken';
 import { hasFeature, type ProFeature, type Tier } from '../domain/entitlement/tierRules';
 import type { Services } from '../services/Services';
 import { EntitlementStorage, EntitlementStorageError } from './EntitlementStorage';
+import { readTimestamp } from './readTimestamp';
 
 export type PurchaseOutcome =
   PurchaseState | 'noToken' | 'unknownToken' | 'storeUnavailable' | 'storageFailed';
@@ -171,7 +172,7 @@ export class EntitlementStore {
   }
 
   private async saveEntitlement({ productId, purchaseToken, state }: Purchase): Promise<void> {
-    const verifiedAt = new Date(this.services.clock.getReading().wallMs).toISOString();
+    const verifiedAt = readTimestamp(this.services.clock);
     const entitlement = { pro: state === 'purchased', productId, purchaseToken, verifiedAt };
     await this.storage.writeEntitlement(entitlement);
     runInAction(() => (this.entitlement = entitlement));

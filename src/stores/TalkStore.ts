@@ -1,6 +1,5 @@
 import { action, computed, makeObservable, observableRef } from 'mobx';
 import type { TalkRepository } from '../database/TalkRepository';
-import { talkContentSchema } from '../domain/backup/talkSchemas';
 import {
   canAddTalk,
   canEditTalk,
@@ -10,9 +9,11 @@ import {
 import { copyTalkContent } from '../domain/talk/copyTalkContent';
 import type { TalkContent } from '../domain/talk/createTalkContent';
 import type { Talk } from '../domain/talk/Talk';
+import { talkContentSchema } from '../domain/talk/talkSchemas';
 import type { Services } from '../services/Services';
 import type { CounterStore } from './CounterStore';
 import type { EntitlementStore } from './EntitlementStore';
+import { readTimestamp } from './readTimestamp';
 import type { WriteQueue } from './WriteQueue';
 
 /** Holds every talk in memory. Each change applies at once and is then written. */
@@ -71,7 +72,7 @@ export class TalkStore {
     if (!this.canAddTalk || !isWithinSectionLimit(this.entitlementStore.tier, content)) return null;
     // One talk outside this schema would make a restore refuse every later backup.
     const validContent = talkContentSchema.parse(content);
-    const timestamp = this.getTimestamp();
+    const timestamp = readTimestamp(this.services.clock);
     const talk = {
       ...copyTalkContent(validContent, this.services.createId),
       id: this.services.createId(),
@@ -88,7 +89,7 @@ export class TalkStore {
   updateTalk(talkId: string, changes: Partial<TalkContent>): void {
     const talk = this.findTalk(talkId);
     if (!talk || !this.canEditTalk(talkId)) return;
-    this.saveTalk({ ...talk, ...changes, updatedAt: this.getTimestamp() });
+    this.saveTalk({ ...talk, ...changes, updatedAt: readTimestamp(this.services.clock) });
   }
 
   /** Unarchiving does nothing if the quota is used up. */
@@ -105,9 +106,5 @@ export class TalkStore {
   private saveTalk(talk: Talk): void {
     this.talks = [talk, ...this.talks.filter(({ id }) => id !== talk.id)];
     this.writeQueue.enqueueWrite(`talk:${talk.id}`, () => this.repository.saveTalk(talk));
-  }
-
-  private getTimestamp(): string {
-    return new Date(this.services.clock.getReading().wallMs).toISOString();
   }
 }

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { TIER_LIMITS } from '../entitlement/tierRules';
 import { RUN_MODES, RUN_SOURCES } from '../run/Run';
+import { runEventSchema, runPlanSchema } from '../run/runSchemas';
 import { MAX_DURATION_SEC } from '../talk/Talk';
-import { runEventSchema, runPlanSchema } from '../watch/WatchMessage';
-import { idSchema, sectionSchema, speakerSchema, talkContentSchema } from './talkSchemas';
+import { idSchema, sectionSchema, speakerSchema, talkContentSchema } from '../talk/talkSchemas';
 
 const { maxSectionCount } = TIER_LIMITS.pro;
 
@@ -55,7 +55,7 @@ const recoveryDecisionSchema = z.object({
   remainingOverrunSec: z.int(),
 });
 
-const testResultSchema = z.boolean().nullable();
+const checkResultSchema = z.boolean().nullable();
 
 // A run may come from a watch, so its plan and events accept what a watch message does.
 export const runRecordSchema = z.object({
@@ -75,7 +75,7 @@ export const runRecordSchema = z.object({
   events: z.array(runEventSchema),
   recoveryPlans: z.array(recoveryDecisionSchema),
   preflight: z
-    .object({ visual: testResultSchema, haptic: testResultSchema, audio: testResultSchema })
+    .object({ visual: checkResultSchema, haptic: checkResultSchema, audio: checkResultSchema })
     .nullable(),
   abandonedAtMs: millisecondsSchema.nullable(),
 });

@@ -1,4 +1,4 @@
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 /** docs/formats.md describes both files. */
 export const FILE_FORMATS = {
@@ -7,3 +7,7 @@ export const FILE_FORMATS = {
 };
 
 export type FileKind = keyof typeof FILE_FORMATS;
+
+export function getMaxMegabytes(kind: FileKind): number {
+  return FILE_FORMATS[kind].maxBytes / BYTES_PER_MEGABYTE;
+}

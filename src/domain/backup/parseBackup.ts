@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { Run } from '../run/Run';
 import type { Talk } from '../talk/Talk';
 import { assembleTalks } from '../talk/talkRecords';
+import { talkContentSchema } from '../talk/talkSchemas';
 import { abandonUnfinishedRun } from './abandonUnfinishedRun';
 import type { Backup } from './Backup';
 import {
@@ -17,7 +18,6 @@ import { checkReference, indexById, parseValue } from './fileChecks';
 import { mapChunks } from './mapChunks';
 import { parseVersionedFile } from './parseVersionedFile';
 import { scaleProgress, type ReportProgress } from './ReportProgress';
-import { talkContentSchema } from './talkSchemas';
 
 type BackupFile = z.infer<typeof backupFileSchema>;
 

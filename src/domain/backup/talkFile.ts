@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import type { TalkContent } from '../talk/createTalkContent';
 import type { Talk } from '../talk/Talk';
+import { talkContentSchema } from '../talk/talkSchemas';
 import { checkTalkIds } from './checkTalkIds';
 import { parseValue } from './fileChecks';
 import { FILE_FORMATS } from './fileFormats';
 import { parseVersionedFile } from './parseVersionedFile';
 import { ignoreProgress } from './ReportProgress';
-import { talkContentSchema } from './talkSchemas';
 
 const talkFileSchema = z.object({ talk: talkContentSchema });
 

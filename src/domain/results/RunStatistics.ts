@@ -1,4 +1,4 @@
-/** The figures cover ended runs of a whole talk that reached `MIN_TARGET_SHARE` of their target. */
+/** The figures cover ended runs of a whole talk that reached `MIN_TARGET_RATIO` of their target. */
 export type RunTotals = {
   runCount: number;
   /** `null` if `runCount` is 0. */

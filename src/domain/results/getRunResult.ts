@@ -3,7 +3,7 @@ import { getRunProgress, type RunProgress } from '../run/getRunProgress';
 import type { Run } from '../run/Run';
 import type { RunSection } from '../run/RunPlan';
 import { floorToSeconds } from '../time/floorToSeconds';
-import { isBelowMinTargetShare } from './getRunOutcome';
+import { isBelowMinTargetRatio } from './getRunOutcome';
 
 /**
  * Statistics use only the times of `measured` sections. Auto-advance started or ended an
@@ -39,7 +39,7 @@ function hasEndedEarly(progress: RunProgress): boolean {
   if (sectionIndex < sections.length - 1) return true;
   return (
     lastAppliedEvent?.action === 'end' &&
-    isBelowMinTargetShare(floorToSeconds(elapsedMs), targetSec)
+    isBelowMinTargetRatio(floorToSeconds(elapsedMs), targetSec)
   );
 }
 

@@ -1,6 +1,6 @@
 import type { TrendPoint } from './RunStatistics';
 
-const BAR_WIDTH_SHARE = 0.7;
+const BAR_WIDTH_RATIO = 0.7;
 const MAX_BAR_WIDTH_PCT = 8;
 /** Keeps a run that ended at its target visible. */
 const MIN_BAR_HEIGHT_PCT = 2;
@@ -23,7 +23,7 @@ export function getTrendLayout(trend: readonly TrendPoint[]): TrendLayout {
   const pctPerSec = (100 - 2 * MIN_BAR_HEIGHT_PCT) / Math.max(1, maxDeltaSec - minDeltaSec);
   const targetPct = MIN_BAR_HEIGHT_PCT + maxDeltaSec * pctPerSec;
   const columnPct = 100 / trend.length;
-  const widthPct = Math.min(columnPct * BAR_WIDTH_SHARE, MAX_BAR_WIDTH_PCT);
+  const widthPct = Math.min(columnPct * BAR_WIDTH_RATIO, MAX_BAR_WIDTH_PCT);
   return {
     maxDeltaSec,
     minDeltaSec,

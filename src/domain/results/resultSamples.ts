@@ -7,14 +7,14 @@ import type { RunResult, SectionResult } from './getRunResult';
 export const RECENT_RESULT_COUNT = 30;
 export const MIN_PATTERN_SAMPLE_COUNT = 3;
 const MAX_SAMPLE_COUNT = 5;
-const MIN_SPEAKING_TIME_SHARE = 0.1;
+const MIN_SPEAKING_TIME_RATIO = 0.1;
 
 /** Two runs have comparable totals if they agree in these fields. */
-export type TalkVersion = { targetSec: number; sectionIds: string[] };
+type TalkStructure = { targetSec: number; sectionIds: string[] };
 
 /** False also for a section that the user only tapped through. */
 export function isSpeakingTime({ status, section, actualSec }: SectionResult): boolean {
-  return status === 'measured' && actualSec >= section.plannedSec * MIN_SPEAKING_TIME_SHARE;
+  return status === 'measured' && actualSec >= section.plannedSec * MIN_SPEAKING_TIME_RATIO;
 }
 
 /** A section that recovery cut was shortened on purpose, so its time is not typical. */
@@ -38,7 +38,7 @@ export function isTotalSample(result: RunResult): boolean {
   return getRunOutcome(result) === 'complete' && !hasSkippedSection;
 }
 
-function matchesVersion(result: RunResult, { targetSec, sectionIds }: TalkVersion): boolean {
+function hasStructure(result: RunResult, { targetSec, sectionIds }: TalkStructure): boolean {
   return (
     result.targetSec === targetSec &&
     result.sections.length === sectionIds.length &&
@@ -48,9 +48,9 @@ function matchesVersion(result: RunResult, { targetSec, sectionIds }: TalkVersio
 
 export function getTotalSamples(
   recentResults: readonly RunResult[],
-  version: TalkVersion,
+  structure: TalkStructure,
 ): RunResult[] {
   return recentResults
-    .filter((result) => isTotalSample(result) && matchesVersion(result, version))
+    .filter((result) => isTotalSample(result) && hasStructure(result, structure))
     .slice(0, MAX_SAMPLE_COUNT);
 }

@@ -7,8 +7,11 @@ export const RUN_SOURCES = ['phone', 'watch'] as const;
 export type RunMode = (typeof RUN_MODES)[number];
 export type RunSource = (typeof RUN_SOURCES)[number];
 
-/** `null` marks a test that was skipped. */
-export type PreflightResult = Record<'visual' | 'haptic' | 'audio', boolean | null>;
+export const PREFLIGHT_CHECKS = ['visual', 'haptic', 'audio'] as const;
+export type PreflightCheck = (typeof PREFLIGHT_CHECKS)[number];
+
+/** `null` marks a check that was skipped. */
+export type PreflightResult = Record<PreflightCheck, boolean | null>;
 
 export type RecoveryDecision = {
   /** In `atMs`. */

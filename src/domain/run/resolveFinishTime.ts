@@ -1,9 +1,9 @@
 import { MIN_DURATION_SEC } from '../talk/Talk';
+import { floorToMinute, MINUTE_MS } from '../time/floorToMinute';
 import type { TimeOfDay } from '../time/TimeOfDay';
 
 export const MAX_FINISH_TIME_MINUTES = 180;
 
-const MINUTE_MS = 60_000;
 /** If the next occurrence of a time is further away, the previous one is nearer. */
 const HALF_DAY_MS = 12 * 60 * MINUTE_MS;
 
@@ -16,7 +16,7 @@ export function getSecondsUntil(finishWallMs: number, wallMs: number): number {
 
 /** Tests each minute, because a local time occurs twice when daylight saving time ends. */
 function findNextOccurrenceMs({ hour, minute }: TimeOfDay, wallMs: number): number | null {
-  const nextMinuteMs = wallMs - (wallMs % MINUTE_MS) + MINUTE_MS;
+  const nextMinuteMs = floorToMinute(wallMs) + MINUTE_MS;
   for (let timeMs = nextMinuteMs; timeMs <= wallMs + HALF_DAY_MS; timeMs += MINUTE_MS) {
     const date = new Date(timeMs);
     if (date.getHours() === hour && date.getMinutes() === minute) return timeMs;

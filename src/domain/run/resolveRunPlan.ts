@@ -1,11 +1,13 @@
+import type { TalkContent } from '../talk/createTalkContent';
 import { fitTalkToTarget } from '../talk/fitTalkToTarget';
+import type { Section } from '../talk/Talk';
 import { createRunPlan } from './createRunPlan';
 import { getSecondsUntil } from './resolveFinishTime';
 import type { RunPlan } from './RunPlan';
 import type { RunSetup } from './RunSetup';
 
 /** If `targetSec` is below the talk's minimum, this fits the sections to that minimum. */
-function fitSections(talk: RunSetup['talk'], targetSec: number): RunSetup['talk']['sections'] {
+function fitSections(talk: TalkContent, targetSec: number): Section[] {
   const result = fitTalkToTarget(talk, targetSec);
   if (result.ok) return result.sections;
   return result.reason === 'targetTooShort'

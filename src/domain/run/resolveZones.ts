@@ -1,3 +1,4 @@
+import { getThresholdSec } from '../talk/getThresholdSec';
 import type { Zone } from '../talk/Talk';
 import type { RunZone, ZoneLevel } from './RunPlan';
 
@@ -10,10 +11,7 @@ function getWarningLevel(warningIndex: number, warningCount: number): ZoneLevel 
 /** Converts percentages to seconds of `targetSec`, sorts the warnings and assigns each a level. */
 export function resolveZones(zones: readonly Zone[], targetSec: number): RunZone[] {
   const resolvedZones = zones.map((zone): RunZone => ({
-    remainingSec:
-      'remainingSec' in zone
-        ? zone.remainingSec
-        : Math.round((targetSec * zone.remainingPct) / 100),
+    remainingSec: getThresholdSec(zone, targetSec),
     colour: zone.colour,
     hapticPattern: zone.hapticPattern,
     level: 'inTime',

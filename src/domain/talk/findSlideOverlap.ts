@@ -1,10 +1,5 @@
+import { getSlideRange } from './getSlideRange';
 import type { Section } from './Talk';
-
-/** A section with only one of `slideFrom` and `slideTo` covers that one slide. */
-function getSlideRange({ slideFrom, slideTo }: Section): { from: number; to: number } | null {
-  const from = slideFrom ?? slideTo;
-  return from === null ? null : { from, to: slideTo ?? from };
-}
 
 /** Returns the first other section that shares a slide with `section`. */
 export function findSlideOverlap(

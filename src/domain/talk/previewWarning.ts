@@ -1,8 +1,8 @@
 import { getCurrentZone } from '../run/getCurrentZone';
 import { resolveZones } from '../run/resolveZones';
 import type { ZoneLevel } from '../run/RunPlan';
+import { getThresholdSec } from './getThresholdSec';
 import type { Talk, Zone } from './Talk';
-import { getThresholdSec } from './zoneThreshold';
 
 type WarningPreview = {
   remainingSec: number;

@@ -1,7 +1,7 @@
 import { DEFAULT_ZONES } from './defaultZones';
+import { getThresholdSec } from './getThresholdSec';
 import { NAMED_COLOURS } from './namedColours';
 import type { Zone } from './Talk';
-import { getThresholdSec } from './zoneThreshold';
 
 const HALFWAY_WARNING: Zone = {
   remainingPct: 50,

@@ -1,7 +1,6 @@
-import { getElement } from '../getElement';
-import { resolveZones } from '../run/resolveZones';
 import { formatDuration } from '../time/formatDuration';
 import type { FieldResult } from './FieldResult';
+import { getThresholdSec } from './getThresholdSec';
 import { MIN_DURATION_SEC, type Zone } from './Talk';
 import { validateDuration } from './validateDuration';
 import { validateInteger } from './validateInteger';
@@ -26,10 +25,6 @@ export function setThreshold({ colour, hapticPattern }: Zone, { unit, amount }: 
   return unit === 'seconds'
     ? { remainingSec: amount, colour, hapticPattern }
     : { remainingPct: amount, colour, hapticPattern };
-}
-
-export function getThresholdSec(zone: Zone, targetSec: number): number {
-  return getElement(resolveZones([zone], targetSec), 0).remainingSec;
 }
 
 /** Expresses the threshold of `warning` in `unit`, as the nearest valid amount. */

@@ -1,75 +1,14 @@
 import { z } from 'zod';
-import { ZONE_LEVELS } from '../run/RunPlan';
+import { allowNull, millisecondsSchema, runEventSchema, runPlanSchema } from '../run/runSchemas';
 import { LANGUAGES } from '../settings/Settings';
 import { ZONE_HAPTIC_PATTERNS } from '../talk/Talk';
+import { idSchema } from '../talk/talkSchemas';
 
 export const PROTOCOL_VERSION = 1;
 
-/** Decodes an absent field as `null`, because Swift's encoder omits `nil`. */
-function allowNull<Value>(schema: z.ZodType<Value>): z.ZodType<Value | null> {
-  return schema.nullable().default(null);
-}
-
-const idSchema = z.string().min(1);
-const secondsSchema = z.int().min(0).max(1_000_000);
-const millisecondsSchema = z.int().min(0).max(1e14);
 const revisionSchema = millisecondsSchema;
 const talkVersionSchema = z.object({ talkId: idSchema, version: z.string() });
 const hapticPatternSchema = z.enum([...ZONE_HAPTIC_PATTERNS, 'sectionEnd', 'handoff', 'timeUp']);
-
-export const runPlanSchema = z.object({
-  title: z.string(),
-  targetSec: secondsSchema,
-  protectedEndingSectionId: allowNull(idSchema),
-  autoAdvance: z.boolean(),
-  hasFinishTime: z.boolean(),
-  sections: z
-    .array(
-      z.object({
-        id: idSchema,
-        name: z.string(),
-        plannedSec: secondsSchema.min(1),
-        minSec: secondsSchema,
-        fixed: z.boolean(),
-        priority: z.int(),
-        speaker: allowNull(z.string()),
-        slideFrom: allowNull(z.int()),
-        slideTo: allowNull(z.int()),
-        cue: allowNull(z.string()),
-      }),
-    )
-    .min(1),
-  zones: z
-    .array(
-      z.object({
-        remainingSec: secondsSchema,
-        colour: z.string().regex(/^#[0-9A-Fa-f]{6}$/),
-        hapticPattern: z.enum(ZONE_HAPTIC_PATTERNS),
-        level: z.enum(ZONE_LEVELS),
-      }),
-    )
-    .min(1),
-});
-
-const eventBaseSchema = z.object({
-  id: idSchema,
-  atMs: millisecondsSchema,
-  elapsedMs: millisecondsSchema,
-});
-
-export const runEventSchema = z.discriminatedUnion('action', [
-  eventBaseSchema.extend({ action: z.enum(['pause', 'resume', 'end']) }),
-  eventBaseSchema.extend({ action: z.enum(['next', 'skip']), sectionId: idSchema }),
-  eventBaseSchema.extend({
-    action: z.literal('adjustTarget'),
-    deltaSec: z.int().min(-1_000_000).max(1_000_000),
-  }),
-  eventBaseSchema.extend({
-    action: z.literal('applyCuts'),
-    cuts: z.array(z.object({ sectionId: idSchema, fromSec: secondsSchema, toSec: secondsSchema })),
-  }),
-  eventBaseSchema.extend({ action: z.literal('undo'), eventIds: z.array(idSchema) }),
-]);
 
 const stateSchema = z.object({
   type: z.literal('state'),

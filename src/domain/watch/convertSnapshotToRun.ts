@@ -1,5 +1,6 @@
 import type { Run } from '../run/Run';
-import { runPlanSchema, type RunSnapshot } from './WatchMessage';
+import { runPlanSchema } from '../run/runSchemas';
+import type { RunSnapshot } from './WatchMessage';
 
 /** Returns the run that a watch started, before any event. */
 export function convertSnapshotToRun(snapshot: RunSnapshot): Run {

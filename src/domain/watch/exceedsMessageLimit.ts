@@ -1,5 +1,7 @@
+import { countUtf8Bytes } from '../text/countUtf8Bytes';
+
 const MAX_MESSAGE_BYTES = 64_000;
 
 export function exceedsMessageLimit(text: string): boolean {
-  return new TextEncoder().encode(text).length > MAX_MESSAGE_BYTES;
+  return countUtf8Bytes(text) > MAX_MESSAGE_BYTES;
 }

@@ -16,12 +16,14 @@ export const InactiveSectionDetails = observer(function InactiveSectionDetails({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const details = describeSectionDetails(t, { ...section, speaker: speaker?.name ?? null });
-  const keptValues = [details, section.cue].filter(Boolean);
+  const inactiveValues = [details, section.cue].filter(Boolean);
   return (
     <ListRow
       label={t('editor.section.details')}
       description={
-        keptValues.length > 0 ? [...keptValues, t('editor.keptForPro')].join('\n') : undefined
+        inactiveValues.length > 0
+          ? [...inactiveValues, t('editor.keptForPro')].join('\n')
+          : undefined
       }
       onPress={() => navigation.navigate('Upgrade', { reason: 'sectionDetails' })}
     >

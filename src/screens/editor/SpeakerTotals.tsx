@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ColourDot } from '../../components/ColourDot';
-import { getSpeakerTotal } from '../../domain/talk/getSpeakerTotal';
+import { sumSpeakerSections } from '../../domain/talk/sumSpeakerSections';
 import { formatDuration } from '../../domain/time/formatDuration';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { EditedTalk } from '../../stores/editor/EditedTalk';
@@ -24,7 +24,7 @@ export const SpeakerTotals = observer(function SpeakerTotals({
   return (
     <View style={styles.list}>
       {rows.map(({ id, name, colour }) => {
-        const total = formatDuration(getSpeakerTotal(sections, id).plannedSec);
+        const total = formatDuration(sumSpeakerSections(sections, id).plannedSec);
         return (
           <View
             key={String(id)}

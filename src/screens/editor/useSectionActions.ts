@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import type { IconComponent } from '../../components/IconComponent';
-import { useDialogs } from '../../components/useDialogs';
+import { useRemovalConfirmation } from '../../components/useRemovalConfirmation';
 import type { SectionEditor } from '../../stores/editor/SectionEditor';
 
 type SectionAction = {
@@ -17,7 +17,7 @@ type SectionAction = {
 /** The actions that a section offers as buttons and to the screen reader. Call it in an observer. */
 export function useSectionActions(editor: SectionEditor): SectionAction[] {
   const { t } = useTranslation();
-  const { showConfirmation } = useDialogs();
+  const confirmRemoval = useRemovalConfirmation();
   const { index, sectionCount } = editor;
   const { name } = editor.section;
 
@@ -28,14 +28,8 @@ export function useSectionActions(editor: SectionEditor): SectionAction[] {
     );
   }
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await showConfirmation({
-      title: t('editor.removeTitle', { name }),
-      message: t('editor.section.removeMessage'),
-      confirmLabel: t('editor.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) editor.removeSection();
+  async function removeSection(): Promise<void> {
+    if (await confirmRemoval(name, t('editor.section.removeMessage'))) editor.removeSection();
   }
 
   if (!editor.editedTalk.isEditable) return [];
@@ -51,7 +45,7 @@ export function useSectionActions(editor: SectionEditor): SectionAction[] {
       name: 'remove',
       Icon: Trash,
       isEnabled: sectionCount > 1,
-      onSelect: () => void confirmRemoval(),
+      onSelect: () => void removeSection(),
     },
   ];
 }

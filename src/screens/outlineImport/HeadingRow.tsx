@@ -16,13 +16,15 @@ export const HeadingRow = observer(function HeadingRow({
 }: HeadingRowProps): ReactElement {
   const { t } = useTranslation();
   const { name, durationSec, isIncluded } = getElement(preview.headings, headingIndex);
-  const shownSec = isIncluded ? getElement(preview.times.plannedSecs, headingIndex) : durationSec;
+  const displayedSec = isIncluded
+    ? getElement(preview.times.plannedSecs, headingIndex)
+    : durationSec;
   return (
     <Card style={styles.card}>
       <SwitchRow
         label={name}
         labelColour={isIncluded ? 'text' : 'textSecondary'}
-        value={shownSec === null ? undefined : formatDuration(shownSec)}
+        value={displayedSec === null ? undefined : formatDuration(displayedSec)}
         description={durationSec === null ? t('outline.preview.untimed') : undefined}
         isChecked={isIncluded}
         onChange={(isChecked) => preview.setHeadingIncluded(headingIndex, isChecked)}

@@ -17,15 +17,15 @@ export function LivePreflight({ talk }: { talk: Talk }): ReactElement {
   const [hasFinishTime, setHasFinishTime] = useState(false);
   const [shouldFit, setShouldFit] = useState(false);
   const finishTime = useFinishTime(talk.targetSec);
-  const deadline = hasFinishTime && finishTime.result.ok ? finishTime.result : null;
+  const resolvedFinish = hasFinishTime && finishTime.result.ok ? finishTime.result : null;
   const setup = createRunSetup({
-    talk: { ...talk, targetSec: deadline?.targetSec ?? talk.targetSec },
+    talk: { ...talk, targetSec: resolvedFinish?.targetSec ?? talk.targetSec },
     talkId: talk.id,
-    finishTime: deadline && { wallMs: deadline.wallMs, shouldFit },
+    finishTime: resolvedFinish && { wallMs: resolvedFinish.wallMs, shouldFit },
   });
 
   return (
-    <PreflightForm setup={setup} isValid={!hasFinishTime || deadline !== null}>
+    <PreflightForm setup={setup} isValid={!hasFinishTime || resolvedFinish !== null}>
       <RowGroup>
         <SwitchRow
           label={t('preflight.useFinishTime')}
@@ -33,7 +33,7 @@ export function LivePreflight({ talk }: { talk: Talk }): ReactElement {
           onChange={setHasFinishTime}
         />
         {hasFinishTime && <FinishTimeField finishTime={finishTime} />}
-        {deadline && (
+        {resolvedFinish && (
           <SwitchRow
             label={t('preflight.fit.label')}
             description={t('preflight.fit.description')}
@@ -43,7 +43,9 @@ export function LivePreflight({ talk }: { talk: Talk }): ReactElement {
             <ProBadge feature="smartFit" />
           </SwitchRow>
         )}
-        {deadline && shouldFit && <FitPreview talk={talk} targetSec={deadline.targetSec} />}
+        {resolvedFinish && shouldFit && (
+          <FitPreview talk={talk} targetSec={resolvedFinish.targetSec} />
+        )}
       </RowGroup>
     </PreflightForm>
   );

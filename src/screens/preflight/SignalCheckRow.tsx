@@ -8,13 +8,13 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { RowContent } from '../../components/RowContent';
 import { Touchable } from '../../components/Touchable';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import type { PreflightResult } from '../../domain/run/Run';
+import type { PreflightCheck } from '../../domain/run/Run';
 import { SPACING } from '../../theme/metrics';
 
 const STATUS_TONES = { untested: 'accent', passed: 'success', failed: 'danger' } as const;
 
 type SignalCheckRowProps = {
-  check: keyof PreflightResult;
+  check: PreflightCheck;
   hasPassed: boolean | null;
   isActive: boolean;
   onStart: () => void;
@@ -29,8 +29,8 @@ export function SignalCheckRow({
   onMark,
 }: SignalCheckRowProps): ReactElement {
   const { t } = useTranslation();
-  const verdict = hasPassed ? 'passed' : 'failed';
-  const status = hasPassed === null ? 'untested' : verdict;
+  const testedStatus = hasPassed ? 'passed' : 'failed';
+  const status = hasPassed === null ? 'untested' : testedStatus;
   const question = t(`preflight.checks.${check}.question`);
   useAnnouncement(isActive ? question : null);
   return (

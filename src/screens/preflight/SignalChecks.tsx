@@ -2,14 +2,11 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/RowGroup';
 import { useServices } from '../../components/ServicesContext';
-import type { PreflightResult } from '../../domain/run/Run';
+import { PREFLIGHT_CHECKS, type PreflightCheck, type PreflightResult } from '../../domain/run/Run';
 import type { RunZone } from '../../domain/run/RunPlan';
 import { ColourFlash } from './ColourFlash';
 import { SignalCheckRow } from './SignalCheckRow';
 
-type Check = keyof PreflightResult;
-
-const CHECKS: Check[] = ['visual', 'haptic', 'audio'];
 const EMPTY_RESULT: PreflightResult = { visual: null, haptic: null, audio: null };
 
 type SignalChecksProps = {
@@ -18,16 +15,16 @@ type SignalChecksProps = {
   onChange: (result: PreflightResult) => void;
 };
 
-/** Marking a check starts the next one that has no verdict. */
+/** Marking a check starts the next one that has no result. */
 export function SignalChecks({ zones, result, onChange }: SignalChecksProps): ReactElement {
   const { t } = useTranslation();
   const { audio, haptics, logError } = useServices();
-  const [activeCheck, setActiveCheck] = useState<Check>();
+  const [activeCheck, setActiveCheck] = useState<PreflightCheck>();
   const [isFlashShown, setIsFlashShown] = useState(false);
   const closeFlash = useCallback(() => setIsFlashShown(false), []);
-  const verdicts = result ?? EMPTY_RESULT;
+  const currentResult = result ?? EMPTY_RESULT;
 
-  function startCheck(check: Check | undefined): void {
+  function startCheck(check: PreflightCheck | undefined): void {
     setActiveCheck(check);
     if (check === 'visual') setIsFlashShown(true);
     if (check === 'haptic') haptics.playPattern('double');
@@ -36,20 +33,20 @@ export function SignalChecks({ zones, result, onChange }: SignalChecksProps): Re
     }
   }
 
-  function markCheck(check: Check, hasPassed: boolean): void {
-    const newVerdicts = { ...verdicts, [check]: hasPassed };
-    onChange(newVerdicts);
-    startCheck(CHECKS.find((candidate) => newVerdicts[candidate] === null));
+  function markCheck(check: PreflightCheck, hasPassed: boolean): void {
+    const newResult = { ...currentResult, [check]: hasPassed };
+    onChange(newResult);
+    startCheck(PREFLIGHT_CHECKS.find((candidate) => newResult[candidate] === null));
   }
 
   return (
     <>
       <RowGroup title={t('preflight.checks.title')}>
-        {CHECKS.map((check) => (
+        {PREFLIGHT_CHECKS.map((check) => (
           <SignalCheckRow
             key={check}
             check={check}
-            hasPassed={verdicts[check]}
+            hasPassed={currentResult[check]}
             isActive={check === activeCheck}
             onStart={() => startCheck(check)}
             onMark={(hasPassed) => markCheck(check, hasPassed)}

@@ -3,7 +3,7 @@ import { useStores } from '../../components/StoresContext';
 import { useDataAction } from '../../components/useDataAction';
 import { useDialogs } from '../../components/useDialogs';
 import type { Backup } from '../../domain/backup/Backup';
-import { BYTES_PER_MEGABYTE, FILE_FORMATS } from '../../domain/backup/fileFormats';
+import { getMaxMegabytes } from '../../domain/backup/fileFormats';
 
 type BackupActions = { saveBackup: () => void; restoreBackup: () => void };
 
@@ -21,7 +21,7 @@ export function useBackupActions(): BackupActions {
   }
 
   function confirmOmittedRuns(omittedRunCount: number): Promise<boolean> {
-    const megabytes = FILE_FORMATS.backup.maxBytes / BYTES_PER_MEGABYTE;
+    const megabytes = getMaxMegabytes('backup');
     return showConfirmation({
       title: t('data.backup.full.title'),
       message: t('data.backup.full.message', { count: omittedRunCount, megabytes }),

@@ -9,8 +9,8 @@ import { ColourPicker } from '../../components/ColourPicker';
 import { IconButton } from '../../components/IconButton';
 import { RowContent } from '../../components/RowContent';
 import { TextField } from '../../components/TextField';
-import { useDialogs } from '../../components/useDialogs';
-import { getSpeakerTotal } from '../../domain/talk/getSpeakerTotal';
+import { useRemovalConfirmation } from '../../components/useRemovalConfirmation';
+import { sumSpeakerSections } from '../../domain/talk/sumSpeakerSections';
 import type { Speaker } from '../../domain/talk/Talk';
 import { formatDuration } from '../../domain/time/formatDuration';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -24,17 +24,12 @@ export const SpeakerCard = observer(function SpeakerCard({
   position,
 }: SpeakerCardProps): ReactElement {
   const { t } = useTranslation();
-  const { showConfirmation } = useDialogs();
-  const { sectionCount, plannedSec } = getSpeakerTotal(store.editedTalk.talk.sections, id);
+  const confirmRemoval = useRemovalConfirmation();
+  const { sectionCount, plannedSec } = sumSpeakerSections(store.editedTalk.talk.sections, id);
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await showConfirmation({
-      title: t('editor.removeTitle', { name }),
-      message: sectionCount > 0 ? t('editor.speakers.removeMessage') : undefined,
-      confirmLabel: t('editor.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) store.removeSpeaker(id);
+  async function removeSpeaker(): Promise<void> {
+    const message = sectionCount > 0 ? t('editor.speakers.removeMessage') : undefined;
+    if (await confirmRemoval(name, message)) store.removeSpeaker(id);
   }
 
   return (
@@ -58,7 +53,7 @@ export const SpeakerCard = observer(function SpeakerCard({
           Icon={Trash}
           colour="danger"
           label={t('editor.speakers.remove', { name })}
-          onPress={() => void confirmRemoval()}
+          onPress={() => void removeSpeaker()}
         />
       </RowContent>
     </Card>

@@ -14,7 +14,7 @@ import { IconButton } from '../../components/IconButton';
 import { useServices } from '../../components/ServicesContext';
 import { SplitRow } from '../../components/SplitRow';
 import { TextField } from '../../components/TextField';
-import { useDialogs } from '../../components/useDialogs';
+import { useRemovalConfirmation } from '../../components/useRemovalConfirmation';
 import { previewWarning } from '../../domain/talk/previewWarning';
 import { ZONE_HAPTIC_PATTERNS, type Talk, type ZoneHapticPattern } from '../../domain/talk/Talk';
 import { THRESHOLD_UNITS } from '../../domain/talk/zoneThreshold';
@@ -38,7 +38,7 @@ export const WarningCard = observer(function WarningCard({
 }: WarningCardProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { showConfirmation } = useDialogs();
+  const confirmRemoval = useRemovalConfirmation();
   const { zone, unit } = editor;
   const name = t('editor.zones.warning', { position });
   const preview = previewWarning(talk, zone);
@@ -52,13 +52,8 @@ export const WarningCard = observer(function WarningCard({
     haptics.playPattern(hapticPattern);
   }
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await showConfirmation({
-      title: t('editor.removeTitle', { name }),
-      confirmLabel: t('editor.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) onRemove();
+  async function removeWarning(): Promise<void> {
+    if (await confirmRemoval(name)) onRemove();
   }
 
   return (
@@ -71,7 +66,7 @@ export const WarningCard = observer(function WarningCard({
           Icon={Trash}
           colour="danger"
           label={t('editor.zones.remove', { position })}
-          onPress={() => void confirmRemoval()}
+          onPress={() => void removeWarning()}
         />
       </SplitRow>
       <ZonePreview colour={zone.colour} level={preview.level} remainingSec={preview.remainingSec} />

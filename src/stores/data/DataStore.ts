@@ -15,6 +15,7 @@ import { createFileName } from '../../domain/text/createFileName';
 import type { ExportFile, PickedFile } from '../../services/FileService';
 import type { Services } from '../../services/Services';
 import type { CoreStores } from '../CoreStores';
+import { readTimestamp } from '../readTimestamp';
 import { TaskRunner } from '../TaskRunner';
 import type { WatchStore } from '../watch/WatchStore';
 import { BlockedTaskError } from './BlockedTaskError';
@@ -107,7 +108,7 @@ export class DataStore {
 
   async shareTalk(talk: Talk): Promise<void> {
     const file = this.createJsonFile(talk.title);
-    file.appendText(formatTalkFile(talk, this.getTimestamp()));
+    file.appendText(formatTalkFile(talk, readTimestamp(this.services.clock)));
     await file.openShareSheet();
   }
 
@@ -118,7 +119,7 @@ export class DataStore {
   }
 
   private async writeBackupFile(reportProgress: ReportProgress): Promise<WrittenBackup> {
-    const exportedAt = this.getTimestamp();
+    const exportedAt = readTimestamp(this.services.clock);
     const date = dayjs(exportedAt).format('YYYY-MM-DD');
     const file = this.createJsonFile(
       this.stores.localeStore.i18n.t('data.backup.fileName', { date }),
@@ -172,9 +173,5 @@ export class DataStore {
 
   private createJsonFile(title: string): ExportFile {
     return this.services.files.createExportFile(createFileName(title, 'json'), 'application/json');
-  }
-
-  private getTimestamp(): string {
-    return new Date(this.services.clock.getReading().wallMs).toISOString();
   }
 }

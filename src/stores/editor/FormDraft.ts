@@ -10,7 +10,7 @@ type FormBinding<Values> = {
 
 /**
  * The typed text of a form that saves on every keystroke. Text is validated against the values
- * from before the first keystroke, so an intermediate text ("1" on the way to "10") leaves no trace.
+ * from before the first keystroke, so the result of "10" does not depend on its prefix "1".
  */
 export class FormDraft<Values extends object> {
   private typedTexts: FormTexts<Values> = {};

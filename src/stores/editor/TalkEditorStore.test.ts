@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { buildSection, buildTalk } from '../../../test/support/builders';
 import { createEditedTalk } from '../../../test/support/createEditedTalk';
-import { talkContentSchema } from '../../domain/backup/talkSchemas';
+import { talkContentSchema } from '../../domain/talk/talkSchemas';
 import { TalkEditorStore } from './TalkEditorStore';
 
 const formatName = (position) => `Section ${position}`;

@@ -1,9 +1,9 @@
 import { action, makeObservable, observableShallow } from 'mobx';
 import { getElement } from '../../domain/getElement';
 import { DEFAULT_ZONES } from '../../domain/talk/defaultZones';
+import { getThresholdSec } from '../../domain/talk/getThresholdSec';
 import { suggestWarning } from '../../domain/talk/suggestWarning';
 import { MAX_ZONE_COUNT, type Zone } from '../../domain/talk/Talk';
-import { getThresholdSec } from '../../domain/talk/zoneThreshold';
 import type { EditedTalk } from './EditedTalk';
 import { WarningEditor } from './WarningEditor';
 

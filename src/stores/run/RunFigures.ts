@@ -87,10 +87,10 @@ export class RunFigures {
     return 1 - Math.max(0, this.sectionRemainingSec) / plannedSec;
   }
 
-  /** The next speaker's section, once the handoff is near. */
+  /** The next speaker's section, from `HANDOFF_NOTICE_SEC` before the handoff. */
   get handoffSection(): RunSection | null {
-    const isNear = this.sectionRemainingSec <= HANDOFF_NOTICE_SEC;
-    return isNear ? getHandoffSection(this.source.progress) : null;
+    const isWithinNotice = this.sectionRemainingSec <= HANDOFF_NOTICE_SEC;
+    return isWithinNotice ? getHandoffSection(this.source.progress) : null;
   }
 
   formatTimer(display: TimerDisplay): string {

@@ -4,11 +4,11 @@ import type { CoreStores } from '../CoreStores';
 import { RunSession } from './RunSession';
 import type { CurrentRun } from './RunStore';
 
-type RunPanel = 'options' | 'recovery';
+type PanelName = 'options' | 'recovery';
 
 /** The panels and notices that the run screen shows for one `run`. */
 export class RunScreenStore {
-  private requestedPanel: RunPanel | null = null;
+  private requestedPanel: PanelName | null = null;
 
   constructor(
     readonly run: CurrentRun,
@@ -34,14 +34,15 @@ export class RunScreenStore {
     return this.run instanceof RunSession ? this.run : null;
   }
 
-  get openPanel(): RunPanel | null {
+  get openPanel(): PanelName | null {
     const isObsolete = this.requestedPanel === 'recovery' && !this.isRecoveryOffered;
     return isObsolete ? null : this.requestedPanel;
   }
 
   get isRecoveryOffered(): boolean {
     return (
-      this.stores.entitlementStore.hasFeature('recovery') && this.session?.isBehindPlan === true
+      this.stores.entitlementStore.hasFeature('recovery') &&
+      this.session?.shouldOfferRecovery === true
     );
   }
 
@@ -68,7 +69,7 @@ export class RunScreenStore {
     );
   }
 
-  togglePanel(panel: RunPanel): void {
+  togglePanel(panel: PanelName): void {
     this.requestedPanel = this.openPanel === null ? panel : null;
   }
 

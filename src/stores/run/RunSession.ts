@@ -52,7 +52,7 @@ export class RunSession {
       undoableEvent: computed,
       timeUpAtMs: computed,
       acknowledgedOverrunSec: computed,
-      isBehindPlan: computed,
+      shouldOfferRecovery: computed,
       updateTime: action,
       updateRun: action,
       executeCommand: action,
@@ -93,7 +93,7 @@ export class RunSession {
     return this.plan.hasFinishTime ? Math.round(endWallMs / 60_000) * 60_000 : null;
   }
 
-  get isBehindPlan(): boolean {
+  get shouldOfferRecovery(): boolean {
     return shouldOfferRecovery(this.progress, this.acknowledgedOverrunSec);
   }
 

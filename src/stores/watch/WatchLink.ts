@@ -1,4 +1,5 @@
 import { makeObservable, observable, observableRef, runInAction } from 'mobx';
+import { createSerialQueue } from '../../domain/createSerialQueue';
 import { decodeWatchMessage } from '../../domain/watch/decodeWatchMessage';
 import { encodeWatchMessage } from '../../domain/watch/encodeWatchMessage';
 import { getQueueKey } from '../../domain/watch/getQueueKey';
@@ -16,7 +17,7 @@ export class WatchLink {
   /** By watch id, the side whose app has the older `protocolVersion`. */
   readonly requiredUpdates = observable.map<string, 'phone' | 'watch'>();
 
-  private lastInboxTask: Promise<unknown> = Promise.resolve();
+  private readonly enqueueInboxTask = createSerialQueue();
 
   constructor(
     private readonly services: Pick<Services, 'logError' | 'watchTransport'>,
@@ -59,7 +60,7 @@ export class WatchLink {
   /** Handles the inbox in order. An entry whose handler fails stays there for the next call. */
   processInbox(): void {
     const { logError, watchTransport } = this.services;
-    this.suspendInboxDuring(async () => {
+    this.enqueueInboxTask(async () => {
       const entries = await watchTransport.readInbox();
       // Android may report no change when a watch moves between Wi-Fi and Bluetooth.
       if (entries.some(({ watchId }) => !this.isReachable(watchId))) await this.refreshDevices();
@@ -77,9 +78,7 @@ export class WatchLink {
   }
 
   suspendInboxDuring<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.lastInboxTask.then(task, task);
-    this.lastInboxTask = result;
-    return result;
+    return this.enqueueInboxTask(task);
   }
 
   private async processEntry({ watchId, message }: WatchInboxEntry): Promise<void> {

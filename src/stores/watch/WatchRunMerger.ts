@@ -1,14 +1,11 @@
 import { compareStructural } from 'mobx';
 import type { Run } from '../../domain/run/Run';
+import { runEventSchema } from '../../domain/run/runSchemas';
 import { convertSnapshotToRun } from '../../domain/watch/convertSnapshotToRun';
 import { getNewEvents } from '../../domain/watch/getNewEvents';
 import type { PhoneRuns } from '../../domain/watch/getRunCorrections';
 import { mergeIntoSavedRun, type RunUpdate } from '../../domain/watch/mergeIntoSavedRun';
-import {
-  runEventSchema,
-  type MessageOfType,
-  type RunSnapshot,
-} from '../../domain/watch/WatchMessage';
+import type { MessageOfType, RunSnapshot } from '../../domain/watch/WatchMessage';
 import type { RunStore } from '../run/RunStore';
 import type { SavedRunStore } from '../SavedRunStore';
 import type { WatchSyncState } from './WatchSyncState';

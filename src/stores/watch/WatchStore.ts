@@ -98,10 +98,10 @@ export class WatchStore {
     this.disposers = [
       this.publisher.start(),
       watchTransport.addListener('onInboxChange', () => this.link.processInbox()),
-      watchTransport.addListener('onWatchesChange', () => void this.resync()),
-      lifecycle.addListener(() => void this.resync()),
+      watchTransport.addListener('onWatchesChange', () => void this.resyncWatches()),
+      lifecycle.addListener(() => void this.resyncWatches()),
     ];
-    void this.resync();
+    void this.resyncWatches();
   }
 
   dispose(): void {
@@ -135,7 +135,7 @@ export class WatchStore {
     this.syncState.updateRecord(this.createWipeRecord());
   }
 
-  private async resync(): Promise<void> {
+  private async resyncWatches(): Promise<void> {
     await this.link.refreshDevices();
     this.publisher.publishState();
     this.link.processInbox();
@@ -149,7 +149,11 @@ export class WatchStore {
         return this.handleStatus(watchId, message);
       case 'snapshot':
         if (message.runId === null) return;
-        return this.answerMerge(watchId, message.runId, await this.merger.mergeSnapshot(message));
+        return this.sendMergeReply(
+          watchId,
+          message.runId,
+          await this.merger.mergeSnapshot(message),
+        );
       case 'control':
         return this.handleControl(watchId, message);
       case 'ping':
@@ -175,13 +179,13 @@ export class WatchStore {
     const { id, runId } = control;
     const run = await this.merger.mergeControl(control);
     if (run || (await this.stores.savedRunStore.isRunDeleted(runId))) {
-      return this.answerMerge(watchId, runId, run);
+      return this.sendMergeReply(watchId, runId, run);
     }
     // The phone failed to store this run. The watch keeps timing it, and need not resend the event.
     this.link.sendMessages(watchId, [{ type: 'ack', runId, eventIds: [id] }]);
   }
 
-  private answerMerge(watchId: string, runId: string, run: Run | null): void {
+  private sendMergeReply(watchId: string, runId: string, run: Run | null): void {
     if (!run) return this.link.sendMessages(watchId, [{ type: 'runRemoval', runId }]);
     const eventIds = run.events.map((event) => event.id);
     this.link.sendMessages(watchId, [{ type: 'ack', runId, eventIds }]);

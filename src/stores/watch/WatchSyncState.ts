@@ -25,7 +25,7 @@ export class WatchSyncState {
     });
   }
 
-  findWatch(watchId: string | null): KnownWatch | undefined {
+  findWatch(watchId: string): KnownWatch | undefined {
     return this.record.watches.find((watch) => watch.id === watchId);
   }
 

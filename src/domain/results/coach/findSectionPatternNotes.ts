@@ -6,7 +6,7 @@ import type { SectionNote } from './CoachNote';
 import { getMinDeviationSec, isPattern } from './coachThresholds';
 
 const MIN_WIDE_RANGE_SEC = 30;
-const MIN_WIDE_RANGE_SHARE = 0.4;
+const MIN_WIDE_RANGE_RATIO = 0.4;
 
 /** `deviationSec` is the section's typical distance from its plan. */
 type SectionPattern = { note: SectionNote; deviationSec: number };
@@ -39,7 +39,7 @@ function findWideRange(
   if (runCount < MIN_PATTERN_SAMPLE_COUNT) return undefined;
   const range = { minSec: Math.min(...samplesSec), maxSec: Math.max(...samplesSec) };
   const rangeSec = range.maxSec - range.minSec;
-  if (rangeSec < Math.max(MIN_WIDE_RANGE_SEC, plannedSec * MIN_WIDE_RANGE_SHARE)) return undefined;
+  if (rangeSec < Math.max(MIN_WIDE_RANGE_SEC, plannedSec * MIN_WIDE_RANGE_RATIO)) return undefined;
   return {
     note: { kind: 'varies', sectionId: id, sectionName: name, plannedSec, runCount, ...range },
     deviationSec: rangeSec / 2,
@@ -50,7 +50,7 @@ function findSectionPattern(
   section: RunSection,
   recentResults: readonly RunResult[],
 ): SectionPattern | undefined {
-  // A time that was measured against another `plannedSec` says nothing about this plan.
+  // A time that was measured against another `plannedSec` is not comparable.
   const samplesSec = getSectionSamples(recentResults, section.id)
     .filter((sample) => sample.section.plannedSec === section.plannedSec)
     .map((sample) => sample.actualSec);

@@ -10,7 +10,7 @@ export function findTotalNote(result: RunResult): CoachNote | undefined {
   const { durationSec, targetSec, deltaSec, sections } = result;
   const createNote = (kind: TotalNote['kind']): TotalNote => ({ kind, durationSec, targetSec });
   if (result.isPartial) return undefined;
-  // An overrun holds even if sections were left out. Time to spare does not.
+  // A positive `deltaSec` is meaningful even if sections were omitted. A negative one is not.
   if (deltaSec >= MIN_DEVIATION_SEC) return createNote('overTarget');
   if (deltaSec > 0) return createNote('slightlyOverTarget');
 

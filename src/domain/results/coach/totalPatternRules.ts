@@ -8,7 +8,7 @@ import { isFarUnderTarget, isPattern, MIN_DEVIATION_SEC } from './coachThreshold
 
 // In this module, `samples` come from `getTotalSamples`, and `samples[0]` is the coached run.
 
-const MAX_RUSHED_ENDING_SHARE = 0.75;
+const MAX_RUSHED_ENDING_RATIO = 0.75;
 const MIN_TREND_SEC = 15;
 
 export function findEarlyFinishNote(samples: readonly RunResult[]): CoachNote | undefined {
@@ -25,26 +25,26 @@ export function findEarlyFinishNote(samples: readonly RunResult[]): CoachNote | 
   };
 }
 
-function getEnding({ sections }: RunResult): SectionResult {
+function getLastSection({ sections }: RunResult): SectionResult {
   return getElement(sections, sections.length - 1);
 }
 
 function hasRushedEnding(result: RunResult): boolean {
-  const { section, status, actualSec } = getEnding(result);
+  const { section, status, actualSec } = getLastSection(result);
   const startDelaySec = sumBy(result.sections.slice(0, -1), ({ deltaSec }) => deltaSec);
   return (
     status === 'measured' &&
     startDelaySec >= MIN_DEVIATION_SEC &&
-    actualSec <= section.plannedSec * MAX_RUSHED_ENDING_SHARE
+    actualSec <= section.plannedSec * MAX_RUSHED_ENDING_RATIO
   );
 }
 
 export function findRushedEndingNote(samples: readonly RunResult[]): SectionNote | undefined {
   const [result] = samples;
   if (!result) return undefined;
-  const { id, name, plannedSec } = getEnding(result).section;
+  const { id, name, plannedSec } = getLastSection(result).section;
   const comparableSamples = samples.filter((sample) => {
-    const { section } = getEnding(sample);
+    const { section } = getLastSection(sample);
     return section.id === id && section.plannedSec === plannedSec;
   });
   const matches = comparableSamples.filter(hasRushedEnding);
@@ -54,7 +54,7 @@ export function findRushedEndingNote(samples: readonly RunResult[]): SectionNote
     sectionId: id,
     sectionName: name,
     plannedSec,
-    medianSec: getMedianSec(matches.map((match) => getEnding(match).actualSec)),
+    medianSec: getMedianSec(matches.map((match) => getLastSection(match).actualSec)),
     matchCount: matches.length,
     runCount: comparableSamples.length,
   };
@@ -80,7 +80,7 @@ export function findTrendNote(samples: readonly RunResult[]): CoachNote | undefi
   const oldestResult = getElement(rehearsals, runCount - 1);
   const improvementSec = Math.abs(oldestResult.deltaSec) - Math.abs(result.deltaSec);
   if (Math.abs(improvementSec) < MIN_TREND_SEC) return undefined;
-  // A growing reserve is no fault while the run is on target.
+  // A falling `deltaSec` is not reported while the run still counts as on target.
   if (improvementSec < 0 && result.deltaSec <= 0 && !isFarUnderTarget(result)) return undefined;
   return {
     kind: improvementSec > 0 ? 'converging' : 'diverging',

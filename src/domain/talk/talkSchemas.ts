@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { TIER_LIMITS } from '../entitlement/tierRules';
+import { replaceLoneSurrogates } from '../text/replaceLoneSurrogates';
 import {
   MAX_CUE_LENGTH,
   MAX_DURATION_SEC,
@@ -12,13 +13,12 @@ import {
   MIN_DURATION_SEC,
   PRIORITIES,
   ZONE_HAPTIC_PATTERNS,
-} from '../talk/Talk';
-import { replaceLoneSurrogates } from '../text/replaceLoneSurrogates';
+} from './Talk';
 
 export const idSchema = z.string().min(1);
 
 const textSchema = z.string().overwrite(replaceLoneSurrogates);
-const colourSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
+export const colourSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
 const secondsSchema = z.int().min(0).max(MAX_DURATION_SEC);
 const durationSchema = secondsSchema.min(MIN_DURATION_SEC);
 const slideNumberSchema = z.int().min(1).max(MAX_SLIDE_NUMBER).nullable();

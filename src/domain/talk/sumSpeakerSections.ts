@@ -2,7 +2,7 @@ import { sumPlannedSec } from './sumPlannedSec';
 import type { Section } from './Talk';
 
 /** A `speakerId` of `null` totals the sections that have no speaker. */
-export function getSpeakerTotal(
+export function sumSpeakerSections(
   sections: readonly Section[],
   speakerId: string | null,
 ): { sectionCount: number; plannedSec: number } {
