@@ -4,7 +4,6 @@ import type { DisplayService } from '../../src/services/DisplayService';
 export class FakeDisplayService implements DisplayService {
   isKeptAwake = false;
   appearance: Appearance = 'system';
-  isSplashScreenShown = true;
 
   setKeepAwake(isEnabled: boolean): Promise<void> {
     this.isKeptAwake = isEnabled;
@@ -15,7 +14,5 @@ export class FakeDisplayService implements DisplayService {
     this.appearance = appearance;
   }
 
-  hideSplashScreen(): void {
-    this.isSplashScreenShown = false;
-  }
+  hideSplashScreen(): void {}
 }

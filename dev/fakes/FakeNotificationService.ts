@@ -6,8 +6,8 @@ import type {
 
 export class FakeNotificationService implements NotificationService {
   permission: NotificationPermission = 'undetermined';
-  /** The user's answer to the permission prompt. */
-  promptAnswer: NotificationPermission = 'granted';
+  /** The user's response to the permission prompt. */
+  promptResponse: NotificationPermission = 'granted';
   scheduledNotification: EndNotification | null = null;
   hasOpenedSettings = false;
 
@@ -16,7 +16,7 @@ export class FakeNotificationService implements NotificationService {
   }
 
   requestPermission(): Promise<NotificationPermission> {
-    this.permission = this.promptAnswer;
+    this.permission = this.promptResponse;
     return Promise.resolve(this.permission);
   }
 

@@ -19,7 +19,7 @@ export class FakePurchaseService implements PurchaseService {
   connection: 'online' | 'unreachable' | 'unresponsive' = 'online';
   /** The state that `purchase` and `restore` report. `refused` refuses the purchase. */
   purchaseState: PurchaseState = 'purchased';
-  /** Stands in for the time spent on the checkout page. */
+  /** Simulates the time spent on the checkout page. */
   openCheckout: () => Promise<void> = () => Promise.resolve();
 
   async fetchProduct(): Promise<Product> {

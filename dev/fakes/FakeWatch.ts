@@ -3,7 +3,8 @@ import type { HapticPattern } from '../../src/domain/run/getRunSignals';
 import { encodeWatchMessage } from '../../src/domain/watch/encodeWatchMessage';
 import type { WatchDevice } from '../../src/services/WatchTransport';
 import type { FakeServices } from './FakeServices';
-import { createEmptyWatchStorage, FakeWatchCore } from './FakeWatchCore';
+import { FakeWatchCore } from './FakeWatchCore';
+import { createEmptyWatchStorage } from './WatchStorage';
 
 export type PhoneServices = Pick<FakeServices, 'clock' | 'createId' | 'watchTransport'>;
 

@@ -3,9 +3,8 @@ import { getDueSignal } from '../../src/domain/run/getDueSignal';
 import { getRunProgress, type RunProgress } from '../../src/domain/run/getRunProgress';
 import type { HapticPattern } from '../../src/domain/run/getRunSignals';
 import { getUndoableEvent } from '../../src/domain/run/getUndoableEvent';
-import type { RunAnchor } from '../../src/domain/run/RunAnchor';
 import type { RunEvent } from '../../src/domain/run/RunEvent';
-import type { RunPlan } from '../../src/domain/run/RunPlan';
+import { runEventSchema, runPlanSchema } from '../../src/domain/run/runSchemas';
 import type { ClockReading } from '../../src/domain/time/ClockReading';
 import { getIntervalMs } from '../../src/domain/time/getIntervalMs';
 import { decodeWatchMessage } from '../../src/domain/watch/decodeWatchMessage';
@@ -13,14 +12,13 @@ import { estimatePeerTimeMs, MAX_ROUND_TRIP_MS } from '../../src/domain/watch/es
 import { getNewEvents } from '../../src/domain/watch/getNewEvents';
 import { isSameTalkVersion } from '../../src/domain/watch/isSameTalkVersion';
 import { RETRY_DELAYS_MS } from '../../src/domain/watch/retryDelays';
-import {
-  runEventSchema,
-  runPlanSchema,
-  type MessageOfType,
-  type RunSnapshot,
-  type TalkSnapshot,
-  type WatchMessage,
+import type {
+  MessageOfType,
+  RunSnapshot,
+  TalkSnapshot,
+  WatchMessage,
 } from '../../src/domain/watch/WatchMessage';
+import { isDelivered, type WatchRun, type WatchStorage } from './WatchStorage';
 
 const ANCHOR_REFRESH_INTERVAL_MS = 60_000;
 const INACTIVITY_TIMEOUT_MS = 6 * 3_600_000;
@@ -29,33 +27,12 @@ const MAX_SNAPSHOT_EVENT_COUNT = 50;
 
 export type WatchAction = 'next' | 'skip' | 'pause' | 'resume' | 'end' | 'undo' | 'addMinute';
 
-type StoredRun = Pick<RunSnapshot, 'runId' | 'talkId' | 'version' | 'revision' | 'startedAtMs'> & {
-  plan: RunPlan;
-  events: RunEvent[];
-  unacknowledgedEventIds: string[];
-  anchor: RunAnchor;
-  isOnPhone: boolean;
-  isClosed: boolean;
-};
-
-export type WatchStorage = {
-  phoneState: MessageOfType<'state'> | null;
-  talks: TalkSnapshot[];
-  runs: StoredRun[];
-  phoneClockOffsetMs: number | null;
-  requiredUpdate: 'phone' | 'watch' | null;
-};
-
 type WatchEnvironment = {
   getReading: () => ClockReading;
   createId: () => string;
   sendMessage: (message: WatchMessage) => void;
   playHapticPattern: (pattern: HapticPattern) => void;
 };
-
-export function createEmptyWatchStorage(): WatchStorage {
-  return { phoneState: null, talks: [], runs: [], phoneClockOffsetMs: null, requiredUpdate: null };
-}
 
 /** The watch side of docs/watch-protocol.md. It passes the same fixtures as the native cores. */
 export class FakeWatchCore {
@@ -95,7 +72,7 @@ export class FakeWatchCore {
     const isInRun = this.storage.runs.some((run) => !run.isClosed && !this.hasEnded(run));
     if (!talk || isInRun) return;
     const reading = this.environment.getReading();
-    const run: StoredRun = {
+    const run: WatchRun = {
       runId: this.environment.createId(),
       talkId,
       version: talk.version,
@@ -143,7 +120,7 @@ export class FakeWatchCore {
     else this.retryIfDue();
   }
 
-  getCurrentRun(): StoredRun | null {
+  getCurrentRun(): WatchRun | null {
     const openRuns = this.storage.runs.filter((run) => !run.isClosed);
     return (
       openRuns.find((run) => !this.hasEnded(run) || this.canUndo(run)) ?? openRuns.at(-1) ?? null
@@ -157,23 +134,23 @@ export class FakeWatchCore {
     );
   }
 
-  getAtMs({ anchor }: StoredRun): number {
+  getAtMs({ anchor }: WatchRun): number {
     return anchor.atMs + getIntervalMs(anchor, this.environment.getReading());
   }
 
-  getProgress(run: StoredRun): RunProgress {
+  getProgress(run: WatchRun): RunProgress {
     return getRunProgress(run.plan, run.events, this.getAtMs(run));
   }
 
-  canUndo(run: StoredRun): boolean {
+  canUndo(run: WatchRun): boolean {
     return getUndoableEvent(this.getProgress(run), this.getAtMs(run)) !== null;
   }
 
-  private hasEnded(run: StoredRun): boolean {
+  private hasEnded(run: WatchRun): boolean {
     return this.getProgress(run).state === 'ended';
   }
 
-  private findRun(runId: string | null): StoredRun | undefined {
+  private findRun(runId: string | null): WatchRun | undefined {
     return this.storage.runs.find((run) => run.runId === runId);
   }
 
@@ -181,12 +158,12 @@ export class FakeWatchCore {
     return this.storage.phoneState?.activeRunId ?? null;
   }
 
-  private addRun(run: StoredRun): void {
+  private addRun(run: WatchRun): void {
     this.dismissEndedRuns();
     this.storage.runs.push(run);
   }
 
-  private deleteRuns(shouldDelete: (run: StoredRun) => boolean): void {
+  private deleteRuns(shouldDelete: (run: WatchRun) => boolean): void {
     this.storage.runs = this.storage.runs.filter((run) => !shouldDelete(run));
   }
 
@@ -273,7 +250,7 @@ export class FakeWatchCore {
     if (newEvents.length > 0) this.reopenIfActive(run);
   }
 
-  private reopenIfActive(run: StoredRun): void {
+  private reopenIfActive(run: WatchRun): void {
     if (!run.isClosed || run.runId !== this.getActiveRunId() || this.hasEnded(run)) return;
     run.isClosed = false;
     run.anchor = { ...this.environment.getReading(), atMs: this.getAtMs(run) };
@@ -398,7 +375,7 @@ export class FakeWatchCore {
     });
   }
 
-  private sendUnacknowledged(run: StoredRun): void {
+  private sendUnacknowledged(run: WatchRun): void {
     const { runId, talkId, version, revision, startedAtMs } = run;
     if (run.isOnPhone) {
       run.events
@@ -409,13 +386,13 @@ export class FakeWatchCore {
     this.environment.sendMessage({
       type: 'snapshot',
       ...run.plan,
-      ...{ runId, talkId, version, revision, startedAtMs },
+      runId,
+      talkId,
+      version,
+      revision,
+      startedAtMs,
       atMs: run.anchor.atMs,
       events: run.events.slice(0, MAX_SNAPSHOT_EVENT_COUNT),
     });
   }
-}
-
-function isDelivered(run: StoredRun): boolean {
-  return run.isOnPhone && run.unacknowledgedEventIds.length === 0;
 }

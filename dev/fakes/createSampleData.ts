@@ -58,14 +58,14 @@ const PITCH_SECTION_TIMES = [
 
 /** Two talks with runs on the days before `wallMs`. */
 export function createSampleData(wallMs: number): DeviceSeed {
-  const getTimestamp = (daysAgo: number): string =>
-    new Date(wallMs - daysAgo * DAY_MS).toISOString();
-  const createTalk = (id: string, content: TalkContent, daysAgo: number): Talk => ({
+  const getTimestamp = (ageDays: number): string =>
+    new Date(wallMs - ageDays * DAY_MS).toISOString();
+  const createTalk = (id: string, content: TalkContent, ageDays: number): Talk => ({
     ...content,
     id,
     isArchived: false,
-    createdAt: getTimestamp(daysAgo),
-    updatedAt: getTimestamp(daysAgo),
+    createdAt: getTimestamp(ageDays),
+    updatedAt: getTimestamp(ageDays),
   });
   const pitch = createTalk('sample-pitch', PITCH, 6);
   const conferenceTalk = createTalk(

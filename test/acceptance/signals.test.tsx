@@ -158,7 +158,7 @@ describe('end notification', () => {
   test('is replaced by a banner if the permission is denied', async () => {
     await startFiveMinutes({
       configure: ({ notifications }) => {
-        notifications.promptAnswer = 'denied';
+        notifications.promptResponse = 'denied';
       },
     });
 

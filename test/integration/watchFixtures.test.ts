@@ -14,7 +14,7 @@ import messageFixture from '../../watch/fixtures/messages.json';
 import progressFixture from '../../watch/fixtures/progress.json';
 import signalFixture from '../../watch/fixtures/signals.json';
 import syncFixture from '../../watch/fixtures/sync.json';
-import { createFakeCoreDriver } from '../support/watch/createFakeCoreDriver';
+import { createFakeCoreDriver } from '../support/createFakeCoreDriver';
 
 test.each(countdownFixture.cases)('countdown: $name', ({ remainingMs, expected }) => {
   expect(formatCountdown(remainingMs)).toBe(expected);

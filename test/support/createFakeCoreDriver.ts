@@ -1,6 +1,7 @@
-import { createEmptyWatchStorage, FakeWatchCore } from '../../../dev/fakes/FakeWatchCore';
-import { encodeWatchMessage } from '../../../src/domain/watch/encodeWatchMessage';
-import { getQueueKey } from '../../../src/domain/watch/getQueueKey';
+import { FakeWatchCore } from '../../dev/fakes/FakeWatchCore';
+import { createEmptyWatchStorage } from '../../dev/fakes/WatchStorage';
+import { encodeWatchMessage } from '../../src/domain/watch/encodeWatchMessage';
+import { getQueueKey } from '../../src/domain/watch/getQueueKey';
 
 function describeRun(core) {
   const run = core.getCurrentRun();
