@@ -12,7 +12,8 @@ export async function listenUntilSignal(
   config: ServerConfig,
 ): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => {
+    // npm forwards a signal that its process group also gets, so the listener must stay registered.
+    process.on(signal, () => {
       server.log.info(`Received ${signal}; closing`);
       server.close().catch(exitWithError);
     });
