@@ -1,10 +1,17 @@
 import { z } from 'zod';
 
-const requiredText = z.string({ error: 'is not set' });
+/** Fastify's names for the address ranges that are not public. */
+const PRIVATE_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
+
+const requiredStringSchema = z.string({ error: 'is not set' });
+const trustedProxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(PRIVATE_RANGE_NAMES)],
+  'must list IP addresses or CIDR ranges',
+);
 
 export const serverConfigSchema = z.object({
-  DATABASE_URL: requiredText,
-  PUBLIC_URL: requiredText
+  DATABASE_URL: requiredStringSchema,
+  PUBLIC_URL: requiredStringSchema
     .pipe(z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }))
     .transform((url) => url.replace(/\/$/, '')),
   HOST: z.string().default('127.0.0.1'),
@@ -14,7 +21,11 @@ export const serverConfigSchema = z.object({
     .min(0)
     .max(65_535)
     .default(3000),
-  TRUSTED_PROXIES: z.string().default('loopback,linklocal,uniquelocal'),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter((entry) => entry !== ''))
+    .pipe(z.array(trustedProxySchema))
+    .default(PRIVATE_RANGE_NAMES),
   RATE_LIMIT_PER_MINUTE: z.coerce
     .number('must be a positive integer')
     .int()
@@ -23,9 +34,9 @@ export const serverConfigSchema = z.object({
 });
 
 export const stripeConfigSchema = z.object({
-  STRIPE_SECRET_KEY: requiredText,
-  STRIPE_WEBHOOK_SECRET: requiredText,
-  STRIPE_PRICE_ID: requiredText,
+  STRIPE_SECRET_KEY: requiredStringSchema,
+  STRIPE_WEBHOOK_SECRET: requiredStringSchema,
+  STRIPE_PRICE_ID: requiredStringSchema,
 });
 
 export type ServerConfig = z.infer<typeof serverConfigSchema>;
@@ -44,6 +55,6 @@ export function parseConfig<T>(
   ]);
   const result = schema.safeParse(Object.fromEntries(entries));
   if (result.success) return result.data;
-  const messages = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
+  const messages = result.error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`);
   throw new ConfigError(messages.join('\n'));
 }
