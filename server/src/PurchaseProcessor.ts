@@ -29,21 +29,7 @@ export class PurchaseProcessor {
       const { state } = previousAttempt.purchase;
       if (state === 'purchased' || isPendingState(state)) return previousAttempt;
     }
-
-    // If the insert fails, nobody receives the checkout URL, so nobody can pay without a record.
-    const {
-      id: checkoutId,
-      state,
-      url,
-    } = await this.paymentProvider.createCheckout(this.returnUrl);
-    const purchaseToken = createPurchaseToken();
-    const productId = PRO_PRODUCT_ID;
-    await this.repository.insertRecord(hashPurchaseToken(purchaseToken), {
-      productId,
-      checkoutId,
-      state,
-    });
-    return { purchase: { productId, purchaseToken, state }, checkoutUrl: url };
+    return this.createAttempt();
   }
 
   /** Asks the provider about a pending record, so fulfilment does not depend on a webhook. */
@@ -67,6 +53,21 @@ export class PurchaseProcessor {
   async processWebhook(webhook: Webhook): Promise<void> {
     const checkoutId = await this.paymentProvider.resolveCheckoutId(webhook);
     if (checkoutId !== null) await this.syncCheckout(checkoutId);
+  }
+
+  private async createAttempt(): Promise<PurchaseAttempt> {
+    const checkout = await this.paymentProvider.createCheckout(this.returnUrl);
+    const purchaseToken = createPurchaseToken();
+    // If the insert fails, `checkout.url` is never sent, so no payment can lack a record.
+    await this.repository.insertRecord(hashPurchaseToken(purchaseToken), {
+      productId: PRO_PRODUCT_ID,
+      checkoutId: checkout.id,
+      state: checkout.state,
+    });
+    return {
+      purchase: { productId: PRO_PRODUCT_ID, purchaseToken, state: checkout.state },
+      checkoutUrl: checkout.url,
+    };
   }
 
   /** Copies the provider's state to the record. Returns `null` if `checkoutId` has no record. */

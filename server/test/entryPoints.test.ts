@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { HttpPurchaseService } from '../../src/adapters/HttpPurchaseService';
-import { STRIPE_CONFIG } from './support/FakeStripeApi';
+import { STRIPE_CONFIG } from './support/stripeConfig';
 import { TemporarySchema } from './support/TemporarySchema';
 
 const ROOT_DIRECTORY = join(__dirname, '../..');

@@ -1,4 +1,4 @@
-import { BUYER_EMAIL } from './support/FakeStripeApi';
+import { BUYER_EMAIL } from './support/FakeCheckoutSession';
 import { TestBackend } from './support/TestBackend';
 import { TestPhone } from './support/TestPhone';
 
@@ -43,13 +43,13 @@ test.each([
 });
 
 test('finishes an active request before it closes', async () => {
-  const heldResponse = backend.stripe.holdNextResponse();
+  const deferredResponse = backend.stripe.deferNextResponse();
   const productResponse = fetch(`${backend.url}/v1/product`);
-  const sendPrice = await heldResponse;
+  const sendPrice = await deferredResponse;
 
-  const closing = backend.servers[0].close();
+  const closePromise = backend.servers[0].close();
   sendPrice();
-  await closing;
+  await closePromise;
 
   expect((await productResponse).status).toBe(200);
 });

@@ -1,4 +1,4 @@
-import { buildEvent, signEvent } from './support/FakeStripeApi';
+import { buildEvent, signEvent } from './support/stripeEvents';
 import { TestBackend } from './support/TestBackend';
 import { TestPhone } from './support/TestPhone';
 
@@ -72,9 +72,9 @@ test('accepts 30 concurrent duplicates of one event', async () => {
 });
 
 test('keeps a refund when an earlier Stripe response arrives after it', async () => {
-  const heldResponse = backend.stripe.holdNextResponse();
+  const deferredResponse = backend.stripe.deferNextResponse();
   const paymentWebhook = backend.sendWebhook(session.pay());
-  const sendPaidResponse = await heldResponse;
+  const sendPaidResponse = await deferredResponse;
   await backend.sendWebhook(session.refund());
 
   sendPaidResponse();

@@ -107,9 +107,8 @@ export class StripePaymentProvider implements PaymentProvider {
     const paymentIntent = session.payment_intent as ExpandedPaymentIntent | null;
     if (session.payment_status !== 'paid') {
       const status = paymentIntent?.status;
-      return status === 'requires_payment_method' || status === 'canceled'
-        ? 'refused'
-        : 'processing';
+      const hasFailed = status === 'requires_payment_method' || status === 'canceled';
+      return hasFailed ? 'refused' : 'processing';
     }
     const charge = paymentIntent?.latest_charge;
     return charge && (await this.isChargeReversed(charge)) ? 'revoked' : 'purchased';

@@ -2,9 +2,23 @@ import type { Price } from '../../../src/domain/entitlement/Purchase';
 
 // Stripe's minor units differ from those of Intl, for example for ISK and UGX.
 // See https://docs.stripe.com/currencies.
-const ZERO_DECIMAL_CURRENCIES = 'BIF CLP DJF GNF JPY KMF KRW MGA PYG RWF VND VUV XAF XOF XPF'.split(
-  ' ',
-);
+const ZERO_DECIMAL_CURRENCIES = [
+  'BIF',
+  'CLP',
+  'DJF',
+  'GNF',
+  'JPY',
+  'KMF',
+  'KRW',
+  'MGA',
+  'PYG',
+  'RWF',
+  'VND',
+  'VUV',
+  'XAF',
+  'XOF',
+  'XPF',
+];
 const THREE_DECIMAL_CURRENCIES = ['BHD', 'JOD', 'KWD', 'OMR', 'TND'];
 
 function getDecimalCount(currency: string): number {

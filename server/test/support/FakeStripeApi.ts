@@ -1,94 +1,6 @@
 import { fastify } from 'fastify';
-import Stripe from 'stripe';
-
-export const STRIPE_CONFIG = {
-  STRIPE_SECRET_KEY: 'sk_test_fake',
-  STRIPE_WEBHOOK_SECRET: 'whsec_fake',
-  STRIPE_PRICE_ID: 'price_pro',
-};
-
-export const BUYER_EMAIL = 'buyer@example.com';
-
-/** One Checkout Session. Each method changes it and returns the event that Stripe would send. */
-class FakeCheckoutSession {
-  status = 'open';
-  paymentStatus = 'unpaid';
-  paymentIntent = null;
-  disputes = [];
-
-  constructor(
-    readonly id,
-    readonly parameters,
-  ) {}
-
-  get url() {
-    return `https://checkout.stripe.invalid/${this.id}`;
-  }
-
-  pay() {
-    return this.complete('succeeded', 'checkout.session.completed');
-  }
-
-  startDelayedPayment() {
-    return this.complete('processing', 'checkout.session.completed');
-  }
-
-  settleDelayedPayment() {
-    return this.complete('succeeded', 'checkout.session.async_payment_succeeded');
-  }
-
-  failDelayedPayment() {
-    return this.complete('requires_payment_method', 'checkout.session.async_payment_failed');
-  }
-
-  expire() {
-    this.status = 'expired';
-    return buildEvent('checkout.session.expired', this.serialize());
-  }
-
-  refund({ isPartial = false } = {}) {
-    const charge = this.paymentIntent.latest_charge;
-    Object.assign(charge, { refunded: !isPartial, amount_refunded: isPartial ? 100 : 999 });
-    return buildEvent('charge.refunded', charge);
-  }
-
-  closeDispute(status) {
-    const charge = this.paymentIntent.latest_charge;
-    charge.disputed = true;
-    this.disputes = [{ status, charge: charge.id, payment_intent: this.paymentIntent.id }];
-    return buildEvent('charge.dispute.closed', this.disputes[0]);
-  }
-
-  serialize({ isExpanded = false } = {}) {
-    return {
-      id: this.id,
-      status: this.status,
-      payment_status: this.paymentStatus,
-      url: this.status === 'open' ? this.url : null,
-      customer_details: { email: BUYER_EMAIL },
-      payment_intent: isExpanded ? this.paymentIntent : (this.paymentIntent?.id ?? null),
-    };
-  }
-
-  private complete(paymentIntentStatus, eventType) {
-    const id = `pi_${this.id}`;
-    const charge = { id: `ch_${this.id}`, payment_intent: id, refunded: false, disputed: false };
-    this.status = 'complete';
-    this.paymentStatus = paymentIntentStatus === 'succeeded' ? 'paid' : 'unpaid';
-    this.paymentIntent = { id, status: paymentIntentStatus, latest_charge: charge };
-    return buildEvent(eventType, this.serialize());
-  }
-}
-
-/** Returns the JSON payload of an event, indented as Stripe sends it. */
-export function buildEvent(type, object) {
-  return JSON.stringify({ id: 'evt_1', object: 'event', type, data: { object } }, null, 2);
-}
-
-export function signEvent(payload, options = {}) {
-  const secret = STRIPE_CONFIG.STRIPE_WEBHOOK_SECRET;
-  return Stripe.webhooks.generateTestHeaderString({ payload, secret, ...options });
-}
+import { FakeCheckoutSession } from './FakeCheckoutSession';
+import { STRIPE_CONFIG } from './stripeConfig';
 
 /** The Stripe endpoints that the server calls, on loopback, modelled on the SDK's types. */
 export class FakeStripeApi {
@@ -96,7 +8,7 @@ export class FakeStripeApi {
   price = { id: 'price_pro', type: 'one_time', unit_amount: 999, currency: 'usd' };
   /** When set, every request fails with this HTTP status. */
   errorStatus = null;
-  private responseGate = null;
+  private onNextResponse = null;
   private server = fastify({ forceCloseConnections: true });
 
   get latestSession() {
@@ -104,8 +16,8 @@ export class FakeStripeApi {
   }
 
   /** Resolves, once the next response is serialised, to the function that sends it. */
-  holdNextResponse() {
-    return new Promise((resolve) => (this.responseGate = resolve));
+  deferNextResponse() {
+    return new Promise((resolve) => (this.onNextResponse = resolve));
   }
 
   async listen() {
@@ -132,9 +44,9 @@ export class FakeStripeApi {
       if (status) return reply.code(status).send({ error: { message: `Stripe error ${status}` } });
     });
     this.server.addHook('onSend', async () => {
-      const { responseGate } = this;
-      this.responseGate = null;
-      if (responseGate) await new Promise((sendResponse) => responseGate(sendResponse));
+      const { onNextResponse } = this;
+      this.onNextResponse = null;
+      if (onNextResponse) await new Promise((sendResponse) => onNextResponse(sendResponse));
     });
   }
 

@@ -1,7 +1,9 @@
 import { parseConfig, serverConfigSchema } from '../../src/config';
 import { createServer } from '../../src/createServer';
 import { StripePaymentProvider } from '../../src/payments/StripePaymentProvider';
-import { FakeStripeApi, signEvent, STRIPE_CONFIG } from './FakeStripeApi';
+import { FakeStripeApi } from './FakeStripeApi';
+import { STRIPE_CONFIG } from './stripeConfig';
+import { signEvent } from './stripeEvents';
 import { TemporarySchema } from './TemporarySchema';
 
 /** The real server and Stripe client, with a temporary schema and a fake Stripe API. */
