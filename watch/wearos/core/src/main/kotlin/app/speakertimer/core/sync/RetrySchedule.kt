@@ -8,10 +8,10 @@ internal class RetrySchedule(now: ClockReading) {
     private var retryCount = 0
     private var lastAttemptMs = now.monotonicMs
 
-    val hasRetriesLeft: Boolean get() = retryCount < RETRY_DELAYS_MS.size
+    val hasRemainingRetries: Boolean get() = retryCount < RETRY_DELAYS_MS.size
 
     fun isRetryDue(now: ClockReading): Boolean =
-        hasRetriesLeft && now.monotonicMs - lastAttemptMs >= RETRY_DELAYS_MS[retryCount]
+        hasRemainingRetries && now.monotonicMs - lastAttemptMs >= RETRY_DELAYS_MS[retryCount]
 
     fun recordRetry(now: ClockReading) {
         retryCount += 1

@@ -18,26 +18,23 @@ class WatchCore(storedState: WatchState, now: ClockReading, private val createId
     var state: WatchState = storedState
         private set
 
-    private val clockSync = ClockSync()
+    private val clockSynchronizer = ClockSynchronizer()
     private val retrySchedule = RetrySchedule(now)
     private val signalDetector = SignalDetector()
     private var output = WatchOutput()
 
     /** True while a later tick will retry a sync. */
-    val isRetryScheduled: Boolean get() = isSyncPending && retrySchedule.hasRetriesLeft
+    val isRetryScheduled: Boolean get() = isSyncPending && retrySchedule.hasRemainingRetries
 
     private val isSyncPending: Boolean
-        get() {
-            val activeRunId = state.activeRunId
-            return !state.isSynced || (activeRunId != null && !clockSync.hasSample(activeRunId))
-        }
+        get() = !state.isSynced || clockSynchronizer.needsSample(state.activeRunId)
 
     fun handleInput(input: WatchInput, now: ClockReading): WatchOutput {
         output = WatchOutput()
         when (input) {
             WatchInput.Connect -> restartSync(now)
-            is WatchInput.Start -> startTalk(input.talkId, now)
-            is WatchInput.Command -> runCommand(input.action, now)
+            is WatchInput.Start -> startRun(input.talkId, now)
+            is WatchInput.Command -> applyAction(input.action, now)
             WatchInput.Dismiss -> state = state.closeEndedRuns()
             WatchInput.Tick -> handleTick(now)
             is WatchInput.Receive -> receiveMessage(input.text, now)
@@ -45,7 +42,7 @@ class WatchCore(storedState: WatchState, now: ClockReading, private val createId
         return output
     }
 
-    private fun startTalk(talkId: String, now: ClockReading) {
+    private fun startRun(talkId: String, now: ClockReading) {
         val talk = state.findTalk(talkId) ?: return
         if (state.runInProgress != null) return
         val run = StoredRun(
@@ -63,7 +60,7 @@ class WatchCore(storedState: WatchState, now: ClockReading, private val createId
         pushRun(run)
     }
 
-    private fun runCommand(action: WatchAction, now: ClockReading) {
+    private fun applyAction(action: WatchAction, now: ClockReading) {
         if (action.isAdvanced && !state.hasAdvancedControls) return
         val run = state.getCurrentRun(now) ?: return
         val atMs = run.getAtMs(now)
@@ -111,8 +108,8 @@ class WatchCore(storedState: WatchState, now: ClockReading, private val createId
             is WatchMessage.Control -> applyControl(message, now)
             is WatchMessage.Ack -> applyAck(message)
             is WatchMessage.RunRemoval -> state = state.deleteRun(message.runId)
-            is WatchMessage.Ping -> answerPing(message, now)
-            is WatchMessage.Pong -> state = clockSync.applyPong(state, message, now)
+            is WatchMessage.Ping -> sendPong(message, now)
+            is WatchMessage.Pong -> state = clockSynchronizer.applyPong(state, message, now)
             is WatchMessage.HapticTest -> output = output.copy(hapticPattern = HapticPattern.DOUBLE)
             is WatchMessage.Status -> Unit
         }
@@ -129,7 +126,7 @@ class WatchCore(storedState: WatchState, now: ClockReading, private val createId
             state = state.mergeEvents(snapshot.runId, snapshot.events, now)
         } else if (snapshot.runId == state.activeRunId) {
             state = state.addRun(createStoredRun(snapshot, state.phoneClockOffsetMs, now))
-            clockSync.clearSample()
+            clockSynchronizer.discardSample()
             restartSync(now)
         }
     }
@@ -148,7 +145,7 @@ class WatchCore(storedState: WatchState, now: ClockReading, private val createId
         if (!run.isOnPhone) pushRun(acknowledgedRun)
     }
 
-    private fun answerPing(ping: WatchMessage.Ping, now: ClockReading) {
+    private fun sendPong(ping: WatchMessage.Ping, now: ClockReading) {
         val openRun = state.findRun(ping.runId)?.takeUnless { it.isClosed }
         sendMessage(WatchMessage.Pong(ping.pingId, now.wallMs, openRun?.getAtMs(now)))
     }
@@ -160,7 +157,7 @@ class WatchCore(storedState: WatchState, now: ClockReading, private val createId
 
     private fun sendSync(now: ClockReading) {
         sendMessage(state.createStatus())
-        sendMessage(clockSync.startPing(createId(), state.activeRunId, now))
+        sendMessage(clockSynchronizer.startPing(createId(), state.activeRunId, now))
         state.runs.forEach(::pushRun)
     }
 

@@ -19,8 +19,8 @@ fun getRunProgress(runPlan: RunPlan, events: List<RunEvent>, atMs: Long): RunPro
     )
 }
 
-private fun replayEvents(runPlan: RunPlan, events: List<RunEvent>): Replay {
-    var replay = Replay(runPlan.autoAdvance, runPlan.targetSec, runPlan.sections)
+private fun replayEvents(runPlan: RunPlan, events: List<RunEvent>): RunReplay {
+    var replay = RunReplay(runPlan.autoAdvance, runPlan.targetSec, runPlan.sections)
     for (event in getEffectiveEvents(events)) {
         val maxIndex = replay.getMaxAdvanceIndex(event)
         val advancedReplay = replay.applyAutoAdvance(event.elapsedMs, maxIndex)
@@ -29,7 +29,7 @@ private fun replayEvents(runPlan: RunPlan, events: List<RunEvent>): Replay {
     return replay
 }
 
-private data class Replay(
+private data class RunReplay(
     val autoAdvance: Boolean,
     val targetSec: Long,
     val sections: List<RunSection>,
@@ -61,7 +61,7 @@ private data class Replay(
     }
 
     /** Advances no further than to the section at [maxIndex]. */
-    fun applyAutoAdvance(currentElapsedMs: Long, maxIndex: Int = sections.lastIndex): Replay {
+    fun applyAutoAdvance(currentElapsedMs: Long, maxIndex: Int = sections.lastIndex): RunReplay {
         val canAdvance = autoAdvance && currentIndex < maxIndex
         if (!canAdvance || currentElapsedMs < plannedSectionEndMs) return this
         return endCurrentSection(plannedSectionEndMs)
@@ -81,7 +81,7 @@ private data class Replay(
         else -> sections.lastIndex
     }
 
-    fun applyEvent(event: RunEvent): Replay {
+    fun applyEvent(event: RunEvent): RunReplay {
         val eventElapsedMs = maxOf(event.elapsedMs, sectionStartMs)
         val replay = copy(elapsedMs = eventElapsedMs, lastAppliedEvent = event)
         return when (event) {
@@ -97,11 +97,11 @@ private data class Replay(
 
     private fun findSectionIndex(sectionId: String) = sections.indexOfFirst { it.id == sectionId }
 
-    private fun endCurrentSection(endedAtMs: Long, skipped: Boolean = false): Replay =
+    private fun endCurrentSection(endedAtMs: Long, skipped: Boolean = false): RunReplay =
         copy(endedMarks = endedMarks + currentMark.copy(endedAtMs = endedAtMs, skipped = skipped))
 
     /** Ends the current section, then every never-started one up to the event's as skipped. */
-    private fun endSectionsThrough(event: RunEvent.SectionEnd): Replay {
+    private fun endSectionsThrough(event: RunEvent.SectionEnd): RunReplay {
         val eventIndex = findSectionIndex(event.sectionId)
         val isCurrentSkipped = event is RunEvent.Skip && eventIndex == currentIndex
         var replay = endCurrentSection(elapsedMs, isCurrentSkipped)
@@ -112,7 +112,7 @@ private data class Replay(
         return replay.copy(state = if (isLastSection) RunState.ENDED else RunState.RUNNING)
     }
 
-    private fun applyCuts(cuts: List<SectionCut>): Replay {
+    private fun applyCuts(cuts: List<SectionCut>): RunReplay {
         val toSecBySectionId = cuts.associate { it.sectionId to it.toSec }
         val cutSections = sections.mapIndexed { index, section ->
             val toSec = toSecBySectionId[section.id]

@@ -7,7 +7,7 @@ import app.speakertimer.core.time.ClockReading
 private const val MAX_ROUND_TRIP_MS = 2000L
 
 /** Aligns the phone's active run with the phone's clock through `ping` and `pong`. */
-internal class ClockSync {
+internal class ClockSynchronizer {
     private class PendingPing(val pingId: String, val runId: String?, val sentAtMs: Long)
 
     private class ClockSample(val runId: String, val roundTripMs: Long)
@@ -15,9 +15,9 @@ internal class ClockSync {
     private var pendingPing: PendingPing? = null
     private var bestSample: ClockSample? = null
 
-    fun hasSample(runId: String): Boolean = bestSample?.runId == runId
+    fun needsSample(runId: String?): Boolean = runId != null && bestSample?.runId != runId
 
-    fun clearSample() {
+    fun discardSample() {
         bestSample = null
     }
 
