@@ -27,7 +27,7 @@ export const coach = {
   },
   sectionUnder: {
     finding: '„{{name}}“ dauerte nur {{actual}} statt {{planned}}.',
-    advice: 'Prüfe, ob du dort nichts ausgelassen hast.',
+    advice: 'Prüfe, ob du dort etwas ausgelassen hast.',
   },
   runsLong: {
     finding:
@@ -46,7 +46,7 @@ export const coach = {
   },
   rushedEnding: {
     finding:
-      'In {{matchCount}} der letzten {{runCount}} vollständigen Durchläufe kamst du zu spät zu „{{name}}“ und hast gehetzt: meist {{median}} statt {{planned}}.',
+      'In {{matchCount}} der letzten {{runCount}} vollständigen Durchläufe kamst du zu spät zu „{{name}}“ und musstest hetzen: meist {{median}} statt {{planned}}.',
     advice: 'Kürze einen früheren Abschnitt, damit der Schluss seine Zeit bekommt.',
   },
   finishesEarly: {
@@ -84,7 +84,7 @@ export const coach = {
     tooShort: 'Diese Zeiten lassen sich nicht anpassen: Sie brauchen mindestens {{duration}}.',
     noFlexibleSections:
       'Diese Zeiten lassen sich nicht anpassen: Alle Abschnitte sind fest oder geschützt.',
-    archived: 'Dieser Vortrag ist archiviert. Hole ihn zurück, um den Plan zu ändern.',
+    archived: 'Dieser Vortrag ist archiviert. Hole ihn aus dem Archiv, um den Plan zu ändern.',
     exceptions: {
       unmeasured: 'Für „{{name}}“ gibt es noch keine gemessene Zeit.',
       fixed: '„{{name}}“ ist fest und behält seine Zeit.',

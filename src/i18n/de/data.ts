@@ -1,17 +1,17 @@
 export const data = {
   backup: {
     title: 'Backup',
-    note: 'Deine Vorträge sind nicht in iCloud- oder Google-Backups. Für ein neues Telefon sicherst du eine Backup-Datei und stellst sie dort wieder her.',
-    create: 'Backup sichern',
+    note: 'Deine Vorträge sind nicht in iCloud- oder Google-Backups. Für ein neues Telefon speicherst du eine Backup-Datei und spielst sie dort ein.',
+    create: 'Backup speichern',
     description: 'Alle Vorträge und Ergebnisse in einer Datei',
     fileName: 'Speaker Timer Backup {{date}}',
     full: {
-      title: 'Nicht alle Ergebnisse passen',
+      title: 'Nicht alle Ergebnisse passen ins Backup',
       message_one:
         'Ein Backup fasst bis zu {{megabytes}} MB. Dieses enthält alle Vorträge, aber nicht dein ältestes Ergebnis.',
       message_other:
         'Ein Backup fasst bis zu {{megabytes}} MB. Dieses enthält alle Vorträge, aber nicht deine {{count}} ältesten Ergebnisse.',
-      confirm: 'Trotzdem sichern',
+      confirm: 'Trotzdem speichern',
     },
   },
   restore: {
@@ -34,7 +34,7 @@ export const data = {
     action: 'Alle Daten löschen',
     title: 'Alle Daten löschen?',
     message:
-      'Das löscht alle Vorträge, Ergebnisse und Einstellungen und stoppt einen laufenden Timer. Deine Uhr wird geleert, sobald sie in Reichweite ist.\n\nEin Pro-Kauf bleibt erhalten, ebenso anderswo gesicherte Dateien. Das lässt sich nicht rückgängig machen.',
+      'Das löscht alle Vorträge, Ergebnisse und Einstellungen und stoppt einen laufenden Timer. Die Daten auf deiner Uhr werden gelöscht, sobald sie in Reichweite ist.\n\nEin Pro-Kauf bleibt erhalten, ebenso anderswo gespeicherte Dateien. Das lässt sich nicht rückgängig machen.',
     confirm: 'Alles löschen',
     done: 'Alle Daten gelöscht',
   },
@@ -65,7 +65,7 @@ export const data = {
     unreadable:
       'Die Datei ließ sich nicht lesen. Liegt sie in einer Cloud, lade sie zuerst herunter.',
     notText:
-      'Das ist keine UTF-8-Textdatei. Wähle die .json-Datei, wie die App sie gesichert hat, und entpacke sie bei Bedarf.',
+      'Das ist keine UTF-8-Textdatei. Wähle die .json-Datei, wie die App sie gespeichert hat, und entpacke sie bei Bedarf.',
     truncated:
       'Die Datei ist unvollständig: Ihr Ende fehlt. Kopiere sie erneut oder lade sie neu herunter.',
     invalidJson:

@@ -57,7 +57,7 @@ export const editor = {
     add: 'Abschnitt hinzufügen',
     remove: 'Abschnitt entfernen',
     removeMessage:
-      'Seine Zeiten und Notizen werden mit entfernt. Das lässt sich nicht rückgängig machen.',
+      'Seine Zeiten und Notizen werden ebenfalls entfernt. Das lässt sich nicht rückgängig machen.',
     limit: {
       free: 'Kostenlos sind bis zu {{limit}} Abschnitte möglich, mit Pro {{proLimit}}.',
       pro: 'Ein Vortrag kann bis zu {{limit}} Abschnitte haben.',
@@ -86,7 +86,7 @@ export const editor = {
     add: 'Person hinzufügen',
     remove: '{{name}} entfernen',
     removeMessage: 'Die Abschnitte bleiben im Vortrag, ohne zugeordnete Person.',
-    limit: 'Ein Vortrag kann bis zu {{limit}} Personen haben.',
+    limit: 'Ein Vortrag kann bis zu {{limit}} Vortragende haben.',
     empty: {
       title: 'Noch keine Vortragenden',
       message: 'Füge alle hinzu, die vortragen. Der Timer kündigt dann jede Übergabe an.',

@@ -1,6 +1,6 @@
 export const formats = {
   runNow: 'Jetzt starten',
-  createTalk: 'Vortrag anlegen',
+  createTalk: 'Vortrag erstellen',
   names: {
     lightning: 'Lightning Talk',
     pitch: 'Pitch',

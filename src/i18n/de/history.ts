@@ -8,7 +8,7 @@ export const history = {
   hidden: {
     label_one: '{{count}} weiteres Ergebnis mit Pro',
     label_other: '{{count}} weitere Ergebnisse mit Pro',
-    description: 'Ältere Ergebnisse bleiben auf diesem Gerät gespeichert.',
+    description: 'Ältere Ergebnisse bleiben auf diesem Telefon gespeichert.',
   },
   empty: {
     title: 'Noch keine Ergebnisse',
@@ -16,7 +16,7 @@ export const history = {
   },
   noMatch: {
     title: 'Keine passenden Ergebnisse',
-    message: 'Wähle einen anderen Vortrag oder eine andere Art.',
+    message: 'Wähle einen anderen Vortrag oder eine andere Art von Durchlauf.',
   },
   noStatistics: {
     title: 'Noch keine Statistik',

@@ -3,7 +3,6 @@ export const home = {
   newTalk: 'Neuer Vortrag',
   fromFormat: 'Aus Format',
   untitledTalk: 'Unbenannter Vortrag',
-  firstSection: 'Abschnitt 1',
   notRehearsed: 'Nicht geprobt',
   empty: {
     title: 'Noch keine Vorträge',

@@ -25,7 +25,7 @@ export const outline = {
   },
   preview: {
     title: 'Titel',
-    target: 'Zieldauer',
+    target: 'Zielzeit',
     targetHint: 'Leer lassen, um die Summe der Abschnitte zu verwenden.',
     summary_one: '{{count}} Abschnitt, insgesamt {{total}}',
     summary_other: '{{count}} Abschnitte, insgesamt {{total}}',

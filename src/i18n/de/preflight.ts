@@ -1,7 +1,7 @@
 export const preflight = {
   skip: 'Ohne Check weiter',
   continue: 'Weiter',
-  muted: 'Dein Telefon ist stumm geschaltet, daher sind keine Signaltöne zu hören.',
+  muted: 'Dein Telefon ist stummgeschaltet, daher sind keine Signaltöne zu hören.',
   openSettings: 'Systemeinstellungen öffnen',
   useFinishTime: 'Bis zu einer Uhrzeit',
   fit: {
@@ -32,7 +32,7 @@ export const preflight = {
     visual: {
       label: 'Farben',
       question: 'Waren die Farben von deinem Platz aus zu sehen?',
-      advice: 'Erhöhe die Helligkeit oder stell das Telefon näher.',
+      advice: 'Erhöhe die Helligkeit oder stelle das Telefon näher heran.',
     },
     haptic: {
       label: 'Vibration',

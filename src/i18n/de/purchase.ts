@@ -41,7 +41,7 @@ export const purchase = {
         'Passe den Vortrag an eine neue Dauer an und sieh bei Verzug, wo du kürzen kannst',
     },
     team: {
-      title: 'Vortragende, Folien und Stichworte',
+      title: 'Vortragende, Folien und Stichwortkarten',
       description: 'Sieh, wer bei welcher Folie übernimmt und was zu sagen ist',
     },
     review: {
@@ -59,8 +59,8 @@ export const purchase = {
   },
   code: {
     label: 'Freischaltcode',
-    note: 'Bewahre diesen Code gut auf. Du brauchst ihn für Pro auf einem neuen Handy oder nach einer Neuinstallation.',
-    hint: 'Er steht in den Einstellungen auf dem Handy, mit dem du Pro gekauft hast.',
+    note: 'Bewahre diesen Code gut auf. Du brauchst ihn für Pro auf einem neuen Telefon oder nach einer Neuinstallation.',
+    hint: 'Er steht in den Einstellungen auf dem Telefon, mit dem du Pro gekauft hast.',
     submit: 'Freischalten',
     copy: 'Code kopieren',
     copied: 'Kopiert',
@@ -75,9 +75,9 @@ export const purchase = {
     expired: 'Die Zahlungsseite ist abgelaufen. Es wurde nichts abgebucht.',
     revoked: 'Dieser Kauf wurde erstattet und schaltet Pro nicht mehr frei.',
     unknownToken: 'Zu diesem Code gibt es keinen Kauf. Prüfe, ob er vollständig ist.',
-    storeUnavailable: 'Store nicht erreichbar, versuch es später',
+    storeUnavailable: 'Store nicht erreichbar, versuche es später',
     storageFailed:
-      'Der Kauf ließ sich auf diesem Handy nicht lesen oder speichern. Prüfe den freien Speicher und versuch es erneut. Du zahlst nicht doppelt.',
+      'Der Kauf ließ sich auf diesem Telefon nicht lesen oder speichern. Prüfe den freien Speicher und versuche es erneut. Du zahlst nicht doppelt.',
     noToken: 'Gib deinen Freischaltcode ein.',
   },
 };

@@ -11,7 +11,7 @@ export const report = {
   },
   historyFileName: '{{title}} Verlauf {{date}}',
   runCategory: 'Zeitbericht',
-  historyCategory: 'Zeitverlauf',
+  historyCategory: 'Verlaufsbericht',
   modes: {
     all: 'Live-Vorträge und Proben',
     live: 'Live-Vorträge',

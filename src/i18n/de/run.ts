@@ -48,7 +48,7 @@ export const run = {
     announcement: 'Du bist im Verzug. Ein Aufholplan liegt bereit',
     accept: 'Annehmen',
     dismiss: 'Ablehnen',
-    onTime: 'So endest du pünktlich.',
+    onTime: 'So wirst du pünktlich fertig.',
     stillOver: 'Immer noch {{duration}} zu lang.',
     noCuts: 'Kein kommender Abschnitt lässt sich kürzen.',
   },

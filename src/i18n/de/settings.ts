@@ -18,7 +18,7 @@ export const settings = {
       runs_started: 'Gestartete Live-Vorträge',
       rehearsals_started: 'Gestartete Proben',
       talks_created: 'Erstellte Vorträge',
-      recovery_plans_accepted: 'Übernommene Aufholpläne',
+      recovery_plans_accepted: 'Angenommene Aufholpläne',
     },
   },
   privacy: {

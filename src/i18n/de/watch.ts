@@ -29,7 +29,7 @@ export const watch = {
   vibrationsNote: 'Die Vibrationen der Warnungen legst du im jeweiligen Vortrag fest.',
   signal: {
     sectionEnd: 'Ende eines Abschnitts',
-    handoff: 'Sprecherwechsel',
+    handoff: 'Übergabe',
     timeUp: 'Zeit abgelaufen',
   },
   pattern: {

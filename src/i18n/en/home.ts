@@ -3,7 +3,6 @@ export const home = {
   newTalk: 'New talk',
   fromFormat: 'From format',
   untitledTalk: 'Untitled talk',
-  firstSection: 'Section 1',
   notRehearsed: 'Not rehearsed',
   empty: {
     title: 'No talks yet',

@@ -45,7 +45,7 @@ export const coach = {
   },
   rushedEnding: {
     finding:
-      'En {{matchCount}} de tus últimas {{runCount}} sesiones completas llegaste tarde a «{{name}}» y la apuraste: normalmente {{median}} en vez de {{planned}}.',
+      'En {{matchCount}} de tus últimas {{runCount}} sesiones completas llegaste tarde a «{{name}}» y la diste con prisa: normalmente {{median}} en vez de {{planned}}.',
     advice: 'Acorta una sección anterior para que el final tenga su tiempo.',
   },
   finishesEarly: {
@@ -71,7 +71,7 @@ export const coach = {
   finish: {
     label: 'Duración probable',
     range: '{{min}}–{{max}}',
-    exact: 'Unos {{min}}',
+    exact: 'Aprox. {{min}}',
     description: 'Según las últimas {{runCount}} sesiones completas.',
   },
   rehearsal: {

@@ -35,7 +35,7 @@ export const common = {
   databaseError: {
     title: 'No se pudieron abrir tus charlas',
     message:
-      'No se ha borrado nada. Comprueba que hay espacio libre y que la app está actualizada, y vuelve a intentarlo.',
+      'No se ha eliminado nada. Comprueba que hay espacio libre y que la app está actualizada, y vuelve a intentarlo.',
   },
   renderError: {
     title: 'Algo ha fallado',

@@ -34,7 +34,7 @@ export const data = {
     action: 'Eliminar todos los datos',
     title: '¿Eliminar todos los datos?',
     message:
-      'Se eliminan todas las charlas, resultados y ajustes, y se detiene el temporizador. Tu reloj se vacía cuando esté al alcance.\n\nLa compra de Pro se conserva, igual que los archivos guardados en otro lugar. No se puede deshacer.',
+      'Se eliminan todas las charlas, resultados y ajustes, y se detiene el temporizador. Los datos del reloj se eliminarán cuando esté al alcance.\n\nLa compra de Pro se conserva, igual que los archivos guardados en otro lugar. No se puede deshacer.',
     confirm: 'Eliminar todo',
     done: 'Datos eliminados',
   },
@@ -59,7 +59,7 @@ export const data = {
   },
   causes: {
     unknown: 'Revisa el espacio libre y vuelve a intentarlo.',
-    unfinishedRun: 'Hay un temporizador en marcha o en pausa. Termínalo primero.',
+    unfinishedRun: 'Hay un temporizador en marcha o en pausa. Detenlo primero.',
     failedWrites:
       'Tus últimos cambios aún no se han guardado. Libera espacio y vuelve a intentarlo.',
     unreadable: 'No se pudo leer el archivo. Si está en la nube, descárgalo primero.',

@@ -17,7 +17,7 @@ export const editor = {
   seePro: 'Descubre Pro',
   keptForPro: 'Se conserva, pero no se usa sin Pro.',
   plan: {
-    over: 'El plan se pasa {{duration}}',
+    over: 'El plan se pasa por {{duration}}',
     under: '{{duration}} sin planificar',
     exact: 'El plan encaja',
   },

@@ -6,7 +6,7 @@ export const formats = {
     pitch: 'Pitch',
     conference: 'Ponencia',
     panel: 'Mesa redonda',
-    elevatorPitch: 'Discurso de ascensor',
+    elevatorPitch: 'Elevator pitch',
     toast: 'Brindis',
     productDemo: 'Demo de producto',
     thesisDefence: 'Defensa de tesis',

@@ -2,7 +2,7 @@ export const history = {
   talkFilter: 'Charla',
   allTalks: 'Todas las charlas',
   modeFilter: 'Tipo de sesión',
-  allModes: 'Todo',
+  allModes: 'Todas',
   runCount_one: '{{count}} sesión',
   runCount_other: '{{count}} sesiones',
   hidden: {
@@ -35,10 +35,11 @@ export const history = {
   },
   totalsNote:
     'No incluye ensayos parciales ni sesiones abandonadas o detenidas antes de la mitad del objetivo.',
-  sectionAverages: 'Diferencia media con el plan',
+  sectionAverages: 'Diferencia media respecto al plan',
   trend: {
     title: 'Tendencia',
-    legend: 'Una barra por sesión, la más antigua primero. Sobre la línea se supera el objetivo.',
+    legend:
+      'Una barra por sesión, la más antigua primero. Por encima de la línea se supera el objetivo.',
     summary:
       'El objetivo se superó en {{overCount}} de las últimas {{runCount}} sesiones. La más antigua acabó en {{first}} y la más reciente en {{last}}, con un intervalo de {{min}} a {{max}}.',
   },

@@ -3,7 +3,6 @@ export const home = {
   newTalk: 'Nueva charla',
   fromFormat: 'Usar formato',
   untitledTalk: 'Charla sin título',
-  firstSection: 'Sección 1',
   notRehearsed: 'Sin ensayar',
   empty: {
     title: 'Aún no hay charlas',

@@ -1,7 +1,7 @@
 export const preflight = {
   skip: 'Omitir pruebas',
   continue: 'Continuar',
-  muted: 'El teléfono está en silencio, así que los avisos no sonarán.',
+  muted: 'El teléfono está en silencio, así que las señales no sonarán.',
   openSettings: 'Abrir ajustes del teléfono',
   useFinishTime: 'Terminar a una hora fija',
   fit: {
@@ -17,7 +17,7 @@ export const preflight = {
   partialNote:
     'Este ensayo cuenta para las estadísticas de sus secciones, no para el total de la charla.',
   signals: {
-    title: 'Avisos',
+    title: 'Señales',
     vibration: 'Vibración',
     sound: {
       live: 'Sonido en directo',
@@ -25,7 +25,7 @@ export const preflight = {
     },
   },
   checks: {
-    title: 'Prueba los avisos',
+    title: 'Prueba las señales',
     untested: 'Probar',
     passed: 'Bien',
     failed: 'Falló',

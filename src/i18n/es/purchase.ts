@@ -20,7 +20,7 @@ export const purchase = {
     sectionDetails: 'Los ponentes, las diapositivas y las tarjetas de apoyo son parte de Pro.',
     customZones: 'Las zonas personalizadas son parte de Pro.',
     smartFit: 'Smart Fit es parte de Pro.',
-    recovery: 'Los planes de ajuste son parte de Pro.',
+    recovery: 'Los planes de recuperación son parte de Pro.',
     adjustTarget: 'Cambiar el tiempo durante una charla es parte de Pro.',
     outlineImport: 'Importar esquemas es parte de Pro.',
     fullCoach: 'Los consejos avanzados son parte de Pro.',
@@ -35,7 +35,7 @@ export const purchase = {
         '{{maxTalkCount}} charlas de hasta {{maxSectionCount}} secciones e importación de esquemas',
     },
     timing: {
-      title: 'Smart Fit y planes de ajuste',
+      title: 'Smart Fit y planes de recuperación',
       description: 'Adapta una charla a otra duración y mira qué recortar si vas con retraso',
     },
     team: {

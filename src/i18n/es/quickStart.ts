@@ -3,7 +3,7 @@ export const quickStart = {
   minutes: '{{minutes}} min',
   startMinutes: 'Iniciar {{minutes}} min',
   minutesLabel: 'Minutos',
-  lengthError: 'Introduce de {{min}} a {{max}} minutos.',
+  lengthError: 'Escribe de {{min}} a {{max}} minutos.',
   targetKinds: {
     label: 'Tipo de temporizador',
     length: 'Duración',

@@ -23,7 +23,7 @@ export const report = {
   difference: 'Diferencia',
   planned: 'Previsto',
   actual: 'Real',
-  share: 'Parte',
+  share: 'Proporción',
   section: 'Sección',
   sections: 'Secciones',
   runs: 'Sesiones',

@@ -13,7 +13,7 @@ export const results = {
   },
   missing: {
     title: 'Este resultado ya no existe',
-    message: 'Se descartó o lo reemplazó una copia de seguridad.',
+    message: 'Se descartó o lo sustituyó una copia de seguridad.',
   },
   target: 'Objetivo {{duration}}',
   planned: 'Previsto: {{planned}}',

@@ -44,12 +44,12 @@ export const run = {
     home: 'Inicio',
   },
   recovery: {
-    title: 'Plan de ajuste',
-    announcement: 'Vas con retraso. Hay un plan de ajuste',
+    title: 'Plan de recuperación',
+    announcement: 'Vas con retraso. Hay un plan de recuperación',
     accept: 'Aceptar',
     dismiss: 'Descartar',
     onTime: 'Así terminas a tiempo.',
-    stillOver: 'Aún te pasas {{duration}}.',
+    stillOver: 'Aún te pasas por {{duration}}.',
     noCuts: 'No se puede acortar ninguna sección pendiente.',
   },
   replace: {

@@ -15,10 +15,10 @@ export const settings = {
     description: 'Cuentan algunas acciones, sin contenido. Solo se envían si los compartes.',
     share: 'Compartir contadores',
     names: {
-      runs_started: 'Directos iniciados',
+      runs_started: 'Sesiones en directo iniciadas',
       rehearsals_started: 'Ensayos iniciados',
       talks_created: 'Charlas creadas',
-      recovery_plans_accepted: 'Planes de ajuste aceptados',
+      recovery_plans_accepted: 'Planes de recuperación aceptados',
     },
   },
   privacy: {

@@ -29,7 +29,7 @@ export const watch = {
   vibrationsNote: 'Cada charla define las vibraciones de sus avisos.',
   signal: {
     sectionEnd: 'Fin de una sección',
-    handoff: 'Cambio de ponente',
+    handoff: 'Relevo de ponente',
     timeUp: 'Tiempo agotado',
   },
   pattern: {

@@ -41,7 +41,7 @@ export const coach = {
   },
   varies: {
     finding: '« {{name}} » a varié de {{min}} à {{max}} sur ses {{runCount}} dernières séances.',
-    advice: 'Répétez-la seule jusqu’à ce que sa durée se stabilise.',
+    advice: 'Répétez-la séparément jusqu’à ce que sa durée se stabilise.',
   },
   rushedEnding: {
     finding:
@@ -65,7 +65,7 @@ export const coach = {
   },
   speakerShare: {
     finding: '{{speaker}} a parlé {{actualPct}} % du temps, contre {{plannedPct}} % prévus.',
-    advice: 'Convenez des moments de relais avant la prochaine séance.',
+    advice: 'Convenez des passages de parole avant la prochaine séance.',
   },
   finish: {
     label: 'Durée probable',

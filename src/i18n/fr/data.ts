@@ -34,7 +34,7 @@ export const data = {
     action: 'Supprimer toutes les données',
     title: 'Supprimer toutes les données ?',
     message:
-      'Les présentations, résultats et réglages sont tous supprimés, et le minuteur s’arrête. Votre montre est vidée dès qu’elle est à portée.\n\nL’achat de Pro est conservé, ainsi que les fichiers enregistrés ailleurs. Cette action est définitive.',
+      'Les présentations, résultats et réglages sont tous supprimés, et le minuteur s’arrête. Les données de votre montre sont supprimées dès qu’elle est à portée.\n\nL’achat de Pro est conservé, ainsi que les fichiers enregistrés ailleurs. Cette action est définitive.',
     confirm: 'Tout supprimer',
     done: 'Données supprimées',
   },
@@ -59,7 +59,7 @@ export const data = {
   },
   causes: {
     unknown: 'Vérifiez l’espace libre, puis réessayez.',
-    unfinishedRun: 'Un minuteur est en cours ou en pause. Terminez-le d’abord.',
+    unfinishedRun: 'Un minuteur est en cours ou en pause. Arrêtez-le d’abord.',
     failedWrites:
       'Vos dernières modifications ne sont pas encore enregistrées. Libérez de l’espace, puis réessayez.',
     unreadable: 'Le fichier n’a pas pu être lu. S’il est dans le cloud, téléchargez-le d’abord.',

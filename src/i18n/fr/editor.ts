@@ -25,7 +25,7 @@ export const editor = {
     archived:
       'Cette présentation est archivée. Vous pouvez la consulter et la lancer, mais pas la modifier.',
     overQuota:
-      'Seules vos {{limit}} présentations les plus récentes sont modifiables. Vous pouvez toujours consulter et lancer celle-ci.',
+      'Seules vos {{limit}} dernières présentations modifiées restent modifiables. Vous pouvez toujours consulter et lancer celle-ci.',
   },
   discard: {
     title: 'Abandonner les saisies non valides ?',
@@ -88,7 +88,8 @@ export const editor = {
     limit: 'Une présentation peut compter jusqu’à {{limit}} intervenants.',
     empty: {
       title: 'Aucun intervenant',
-      message: 'Ajoutez chaque personne qui présente. Le minuteur annoncera chaque relais.',
+      message:
+        'Ajoutez chaque personne qui présente. Le minuteur annoncera chaque passage de parole.',
     },
     assignments: 'Qui présente quoi',
   },

@@ -3,8 +3,7 @@ export const home = {
   newTalk: 'Nouvelle présentation',
   fromFormat: 'Choisir un format',
   untitledTalk: 'Présentation sans titre',
-  firstSection: 'Section 1',
-  notRehearsed: 'Pas répétée',
+  notRehearsed: 'Non répétée',
   empty: {
     title: 'Aucune présentation',
     message:

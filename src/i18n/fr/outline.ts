@@ -25,7 +25,7 @@ export const outline = {
   },
   preview: {
     title: 'Titre',
-    target: 'Durée cible',
+    target: 'Objectif de durée',
     targetHint: 'Laissez vide pour utiliser le total des sections.',
     summary_one: '{{count}} section, {{total}} au total',
     summary_other: '{{count}} sections, {{total}} au total',

@@ -1,5 +1,5 @@
 export const preflight = {
-  skip: 'Passer les tests',
+  skip: 'Ignorer les tests',
   continue: 'Continuer',
   muted: 'Votre téléphone est en silencieux : les signaux sonores sont coupés.',
   openSettings: 'Ouvrir les réglages du téléphone',

@@ -18,7 +18,7 @@ export const purchase = {
       'Dans la version gratuite, une présentation compte jusqu’à {{maxSectionCount}} sections.',
     historyLimit:
       'La version gratuite affiche vos {{maxVisibleResultCount}} derniers résultats. Les autres sont conservés, et Pro les affiche tous.',
-    sectionDetails: 'Les intervenants, les diapositives et les fiches mémo font partie de Pro.',
+    sectionDetails: 'Les intervenants, les diapos et les fiches mémo font partie de Pro.',
     customZones: 'Les zones personnalisées font partie de Pro.',
     smartFit: 'Smart Fit fait partie de Pro.',
     recovery: 'Les plans de rattrapage font partie de Pro.',
@@ -40,15 +40,15 @@ export const purchase = {
       description: 'Adaptez-vous à un nouveau créneau et voyez quoi raccourcir en cas de retard',
     },
     team: {
-      title: 'Intervenants, diapositives et fiches mémo',
-      description: 'Sachez qui enchaîne, sur quelle diapositive et quoi dire',
+      title: 'Intervenants, diapos et fiches mémo',
+      description: 'Sachez qui enchaîne, sur quelle diapo et quoi dire',
     },
     review: {
       title: 'Coach et historique complets',
       description: 'Tous les résultats, les statistiques et les rapports CSV et PDF',
     },
     signals: {
-      title: 'Zones sur mesure et commandes de la montre',
+      title: 'Zones personnalisées et commandes de la montre',
       description: 'Vos couleurs et vibrations, avec +1 min et Passer au poignet',
     },
   },

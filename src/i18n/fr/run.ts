@@ -31,7 +31,7 @@ export const run = {
   },
   displays: {
     talkRemaining: 'Temps restant au total',
-    talkElapsed: 'Temps écoulé',
+    talkElapsed: 'Temps passé',
     sectionRemaining: 'Temps restant dans la section',
   },
   options: {

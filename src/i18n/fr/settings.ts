@@ -15,7 +15,7 @@ export const settings = {
     description: 'Comptent quelques actions, sans contenu. Envoyés seulement si vous les partagez.',
     share: 'Partager les compteurs',
     names: {
-      runs_started: 'Directs lancés',
+      runs_started: 'Séances en direct lancées',
       rehearsals_started: 'Répétitions lancées',
       talks_created: 'Présentations créées',
       recovery_plans_accepted: 'Plans de rattrapage acceptés',

@@ -41,7 +41,7 @@ export const coach = {
   },
   varies: {
     finding: '「{{name}}」は直近{{runCount}}回で{{min}}〜{{max}}とばらつきがあります。',
-    advice: '長さが安定するまで、このセクションだけ練習しましょう。',
+    advice: '長さが安定するまで、このセクションだけリハーサルしましょう。',
   },
   rushedEnding: {
     finding:
@@ -56,7 +56,7 @@ export const coach = {
   converging: {
     finding:
       '直近{{runCount}}回の通しリハーサルで、{{from}}から{{to}}へと着実に目標に近づいています。',
-    advice: '加えた変更をこのまま続けましょう。',
+    advice: 'この調子で続けましょう。',
   },
   diverging: {
     finding: '直近{{runCount}}回の通しリハーサルで、{{from}}から{{to}}へと目標から離れています。',

@@ -6,7 +6,7 @@ export const data = {
     description: 'トークと結果を1つのファイルに',
     fileName: 'Speaker Timer バックアップ {{date}}',
     full: {
-      title: 'すべての結果は入りません',
+      title: '一部の結果が入りきりません',
       message_other:
         'バックアップは{{megabytes}} MBまでです。トークはすべて含まれますが、古い結果{{count}}件は含まれません。',
       confirm: 'このまま保存',

@@ -19,7 +19,7 @@ export const formats = {
     problem: '課題',
     solution: '解決策',
     market: '市場',
-    ask: 'お願い',
+    ask: '依頼事項',
     introduction: 'はじめに',
     background: '背景',
     mainPart: '本編',

@@ -3,8 +3,7 @@ export const home = {
   newTalk: '新しいトーク',
   fromFormat: 'フォーマット',
   untitledTalk: '無題のトーク',
-  firstSection: 'セクション1',
-  notRehearsed: '未リハーサル',
+  notRehearsed: 'リハーサル前',
   empty: {
     title: 'トークはまだありません',
     message: 'クイックスタートですぐに計るか、フォーマットからトークを作りましょう。',

@@ -23,14 +23,14 @@ export const purchase = {
     recovery: '挽回プランはProの機能です。',
     adjustTarget: 'トーク中の時間変更はProの機能です。',
     outlineImport: '構成の読み込みはProの機能です。',
-    fullCoach: '詳しいコーチはProの機能です。',
+    fullCoach: '詳しいコーチングはProの機能です。',
     statistics: '統計はProの機能です。',
     reports: 'CSV・PDFレポートはProの機能です。',
     advancedWatchControls: 'ウォッチの高度な操作はProの機能です。',
   },
   benefits: {
     talks: {
-      title: 'もっと多くのトーク',
+      title: 'トークをもっと作成',
       description:
         'トーク{{maxTalkCount}}件、各{{maxSectionCount}}セクションまで。構成の読み込みにも対応',
     },
@@ -43,7 +43,7 @@ export const purchase = {
       description: '次は誰が、どのスライドで、何を話すかがわかる',
     },
     review: {
-      title: '詳しいコーチと全履歴',
+      title: '詳しいコーチングと全履歴',
       description: 'すべての結果、統計、CSV・PDFレポート',
     },
     signals: {

@@ -30,7 +30,7 @@ export const watch = {
   vibrationsNote: '警告の振動はトークごとに設定します。',
   signal: {
     sectionEnd: 'セクションの終了',
-    handoff: '話者の交代',
+    handoff: '発表者の交代',
     timeUp: '時間切れ',
   },
   pattern: {

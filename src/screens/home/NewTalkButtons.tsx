@@ -21,9 +21,8 @@ export const NewTalkButtons = memo(function NewTalkButtons(): ReactElement {
 
   function createBlankTalk(): void {
     const targetSec = BLANK_TALK_TARGET_SEC;
-    const sections = [
-      createSection({ id: 'first', name: t('home.firstSection'), plannedSec: targetSec }),
-    ];
+    const name = t('editor.section.defaultName', { position: 1 });
+    const sections = [createSection({ id: 'first', name, plannedSec: targetSec })];
     createTalk(createTalkContent({ title: t('home.untitledTalk'), targetSec, sections }));
   }
 
