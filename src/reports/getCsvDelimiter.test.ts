@@ -9,7 +9,7 @@ test.each([
   ['de-CH', ';'],
   ['fr-FR', ';'],
   ['fr-CA', ';'],
-])('is, for %s, "%s"', (languageTag, expectedDelimiter) => {
+])('for the region of %s, returns "%s"', (languageTag, expectedDelimiter) => {
   const deviceLocale = { languageTags: [languageTag], is24HourClock: true };
 
   expect(getCsvDelimiter(deviceLocale)).toBe(expectedDelimiter);

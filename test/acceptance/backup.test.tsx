@@ -3,11 +3,25 @@ import { FILE_FORMATS } from '../../src/domain/backup/fileFormats';
 import { formatTalkFile } from '../../src/domain/backup/talkFile';
 import { DEFAULT_ZONES } from '../../src/domain/talk/defaultZones';
 import { buildBackupText } from '../support/buildBackupText';
-import { buildEvent, buildRun, buildRunPlan, buildSection, buildTalk } from '../support/builders';
+import {
+  buildEvent,
+  buildRun,
+  buildRunPlan,
+  buildSection,
+  buildSpeaker,
+  buildTalk,
+} from '../support/builders';
 import { loadUserData } from '../support/loadUserData';
-import { killApp, launchApp, renderApp } from '../support/renderApp';
+import { killApp, relaunchApp, renderApp } from '../support/renderApp';
 import { startLightningTalk } from '../support/runActions';
-import { enterText, navigateBack, pressButton, pressDialogButton } from '../support/userActions';
+import { deleteAllData, openSettings } from '../support/settingsActions';
+import {
+  enterText,
+  navigateBack,
+  pressButton,
+  pressDialogButton,
+  selectTalkMenuItem,
+} from '../support/userActions';
 
 const PITCH = buildTalk({
   id: 'pitch',
@@ -15,7 +29,7 @@ const PITCH = buildTalk({
   protectedEndingSectionId: 'demo',
   autoAdvance: true,
   zones: [...DEFAULT_ZONES, { remainingSec: 30, colour: '#112233', hapticPattern: 'long' }],
-  speakers: [{ id: 'host', name: 'Host', colour: '#3B4FD8' }],
+  speakers: [buildSpeaker({ id: 'host', name: 'Host' })],
   sections: [
     buildSection({ id: 'demo', speakerId: 'host', slideFrom: 2, slideTo: 4, cue: 'Smile' }),
   ],
@@ -41,12 +55,6 @@ const USER_DATA = {
 };
 const EXPORTED_AT = '2027-01-05T18:30:00.000Z';
 
-async function openSettings(seed = USER_DATA) {
-  const services = await renderApp(seed);
-  await pressButton('Settings');
-  return services;
-}
-
 async function pickBackup(services, content) {
   services.files.setFileToPick('backup.json', content);
   await pressButton(/^Restore a backup/);
@@ -58,12 +66,6 @@ async function restoreBackup(services, content) {
   await pressDialogButton(services, 'OK');
 }
 
-async function deleteAllData(services) {
-  await pressButton('Delete all data');
-  await pressDialogButton(services, 'Delete all');
-  await pressDialogButton(services, 'OK');
-}
-
 async function importTalk(services, content) {
   services.files.setFileToPick('talk.json', content);
   await pressButton('Import a shared talk');
@@ -71,7 +73,7 @@ async function importTalk(services, content) {
 
 describe('backup and restore', () => {
   test('restores identical data after Delete all data', async () => {
-    const services = await openSettings();
+    const services = await openSettings(USER_DATA);
     const expectedData = await loadUserData(services);
     await pressButton(/^Save a backup/);
     await deleteAllData(services);
@@ -104,7 +106,7 @@ describe('backup and restore', () => {
   });
 
   test('opens one file picker on a double tap', async () => {
-    const services = await openSettings();
+    const services = await openSettings(USER_DATA);
     services.files.pickFile = jest.fn(() => new Promise(() => {}));
 
     await pressButton(/^Restore a backup/);
@@ -114,7 +116,7 @@ describe('backup and restore', () => {
   });
 
   test('shares a file with the date in its name', async () => {
-    const services = await openSettings();
+    const services = await openSettings(USER_DATA);
 
     await pressButton(/^Save a backup/);
 
@@ -126,7 +128,7 @@ describe('backup and restore', () => {
   test('asks before it shares a backup that omits results', async () => {
     const maxBytes = Buffer.byteLength(await buildBackupText(USER_DATA)) - 100;
     const replacedLimit = jest.replaceProperty(FILE_FORMATS.backup, 'maxBytes', maxBytes);
-    const services = await openSettings();
+    const services = await openSettings(USER_DATA);
 
     await pressButton(/^Save a backup/);
     replacedLimit.restore();
@@ -146,7 +148,7 @@ describe('backup and restore', () => {
   });
 
   test('changes nothing on Cancel', async () => {
-    const services = await openSettings();
+    const services = await openSettings(USER_DATA);
     const expectedData = await loadUserData(services);
     await pickBackup(services, await buildBackupText());
 
@@ -156,7 +158,7 @@ describe('backup and restore', () => {
   });
 
   test('shows progress and disables deletion while it reads a file', async () => {
-    const services = await openSettings();
+    const services = await openSettings(USER_DATA);
     services.files.fileToPick = { sizeBytes: 1000, readBytes: () => new Promise(() => {}) };
 
     await pressButton(/^Restore a backup/);
@@ -176,7 +178,7 @@ describe('backup and restore', () => {
       `{"schemaVersion":1,"exportedAt":"${EXPORTED_AT}","talks":[]}`,
     ],
   ])('refuses a file with the cause "%s"', async (expectedCause, content) => {
-    const services = await openSettings();
+    const services = await openSettings(USER_DATA);
 
     await pickBackup(services, content);
 
@@ -187,7 +189,7 @@ describe('backup and restore', () => {
   });
 
   test('refuses a file over 100 MB without reading it', async () => {
-    const services = await openSettings();
+    const services = await openSettings(USER_DATA);
     services.files.fileToPick = { sizeBytes: 104_857_601, readBytes: jest.fn() };
 
     await pressButton(/^Restore a backup/);
@@ -211,20 +213,25 @@ describe('backup and restore', () => {
 });
 
 describe('Delete all data', () => {
-  test('keeps Pro and says so', async () => {
-    const services = await openSettings({ tier: 'pro', ...USER_DATA });
-    await pressButton('Delete all data');
-    expect(services.dialogs.openDialog.message).toContain('A Pro purchase is kept');
+  test('says that Pro is kept', async () => {
+    const services = await openSettings({ tier: 'pro' });
 
-    await pressDialogButton(services, 'Delete all');
-    await killApp();
-    await launchApp(services);
+    await pressButton('Delete all data');
+
+    expect(services.dialogs.openDialog.message).toContain('A Pro purchase is kept');
+  });
+
+  test('keeps Pro', async () => {
+    const services = await openSettings({ tier: 'pro', ...USER_DATA });
+
+    await deleteAllData(services);
+    await relaunchApp(services);
 
     expect(screen.getByText('0 of 50 talks')).toBeOnTheScreen();
   });
 
   test('reports a failure', async () => {
-    const services = await openSettings();
+    const services = await openSettings(USER_DATA);
     services.sqlDriver.shouldFail = ({ sql }) => sql.startsWith('delete');
 
     await pressButton('Delete all data');
@@ -237,8 +244,7 @@ describe('Delete all data', () => {
 describe('a shared talk', () => {
   async function sharePitch() {
     const services = await renderApp({ tier: 'pro', talks: [PITCH] });
-    await pressButton('More actions for Pitch: 質疑');
-    await pressDialogButton(services, 'Share');
+    await selectTalkMenuItem(services, 'Pitch: 質疑', 'Share');
     await killApp();
     return services.files.sharedFiles[0];
   }
@@ -287,7 +293,7 @@ describe('a shared talk', () => {
     expect((await loadUserData(services)).talks).toEqual([]);
   });
 
-  test('is told apart from a backup', async () => {
+  test('is not imported from a backup file', async () => {
     const services = await renderApp();
 
     await importTalk(services, await buildBackupText(USER_DATA));

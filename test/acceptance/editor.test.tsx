@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openDatabase } from '../../src/database/openDatabase';
-import { TalkRepository } from '../../src/database/TalkRepository';
 import { DEFAULT_ZONES } from '../../src/domain/talk/defaultZones';
 import { SectionCard } from '../../src/screens/editor/SectionCard';
 import { SectionSummary } from '../../src/screens/editor/SectionSummary';
-import { buildSection, buildTalk } from '../support/builders';
-import { killApp, launchApp, renderApp } from '../support/renderApp';
+import { buildSection, buildSpeaker, buildTalk } from '../support/builders';
+import { loadStoredTalks } from '../support/loadStoredTalks';
+import { relaunchApp, renderApp } from '../support/renderApp';
 import {
   advanceTime,
   enterText,
@@ -13,6 +12,7 @@ import {
   pressButton,
   pressDialogButton,
   pressElement,
+  selectTalkMenuItem,
 } from '../support/userActions';
 
 const THREE_SECTION_TALK = buildTalk({
@@ -25,7 +25,7 @@ const THREE_SECTION_TALK = buildTalk({
 });
 const ONE_WARNING_TALK = { ...THREE_SECTION_TALK, zones: DEFAULT_ZONES.slice(0, 2) };
 const PRO_FIELD_TALK = buildTalk({
-  speakers: [{ id: 'host', name: 'Host', colour: '#3B4FD8' }],
+  speakers: [buildSpeaker({ id: 'host', name: 'Host' })],
   zones: [DEFAULT_ZONES[0], { remainingSec: 30, colour: '#7E22CE', hapticPattern: 'long' }],
   sections: [
     buildSection({ id: 'Opening', speakerId: 'host', slideFrom: 1, slideTo: 4, cue: 'Smile' }),
@@ -47,8 +47,7 @@ async function openEditor(talk, tier = 'free') {
 }
 
 async function loadStoredTalk(services) {
-  const database = await openDatabase(services.sqlDriver);
-  const [talk] = await new TalkRepository(database).loadTalks();
+  const [talk] = await loadStoredTalks(services);
   return talk;
 }
 
@@ -67,8 +66,7 @@ describe('editing', () => {
     await pressButton(/^Body/);
     await enterText('Planned time', '7m30');
 
-    await killApp();
-    await launchApp(services);
+    await relaunchApp(services);
     await pressButton(/^Test talk/);
 
     expect(screen.getByRole('button', { name: /^Body/ })).toHaveTextContent(/7:30/);
@@ -174,8 +172,7 @@ describe('editing', () => {
   test('returns to the list when the talk is deleted', async () => {
     const services = await openEditor(THREE_SECTION_TALK);
 
-    await pressButton('More actions for Test talk');
-    await pressDialogButton(services, 'Delete');
+    await selectTalkMenuItem(services, 'Test talk', 'Delete');
     await pressDialogButton(services, 'Delete');
 
     expect(screen.getByText('No talks yet')).toBeVisible();
@@ -195,7 +192,7 @@ describe('invalid text', () => {
     expect(screen.getByText('The minimum can’t be longer than the planned time.')).toBeVisible();
   });
 
-  test('stays when the user cancels the question on Back', async () => {
+  test('stays when the user cancels the confirmation on Back', async () => {
     const services = await openEditor(THREE_SECTION_TALK);
     await enterText('Target', 'soon');
 
@@ -205,7 +202,7 @@ describe('invalid text', () => {
     expect(screen.getByLabelText('Target')).toHaveDisplayValue('soon');
   });
 
-  test('is discarded when the user confirms the question on Back', async () => {
+  test('is discarded when the user accepts the confirmation on Back', async () => {
     const services = await openEditor(THREE_SECTION_TALK);
     await enterText('Title', 'T');
     await enterText('Title', '');
@@ -216,7 +213,7 @@ describe('invalid text', () => {
     expect(screen.getByRole('button', { name: /^Test talk/ })).toBeVisible();
   });
 
-  test('prompts a question before Go live', async () => {
+  test('requires a confirmation before Go live', async () => {
     const services = await openEditor(THREE_SECTION_TALK);
     await enterText('Target', 'soon');
 
@@ -319,8 +316,7 @@ describe('tiers', () => {
 
   test('shows an archived talk as read-only until it is unarchived', async () => {
     const services = await openEditor(THREE_SECTION_TALK);
-    await pressButton('More actions for Test talk');
-    await pressDialogButton(services, 'Archive');
+    await selectTalkMenuItem(services, 'Test talk', 'Archive');
     expect(screen.getByLabelText('Title')).toBeDisabled();
 
     await pressButton('Unarchive');
@@ -354,7 +350,7 @@ describe('speakers and slides', () => {
     expect(screen.getByText('No speakers yet')).toBeVisible();
   });
 
-  test('points out overlapping slide ranges', async () => {
+  test('warns of overlapping slide ranges', async () => {
     await openEditor(PRO_FIELD_TALK, 'pro');
     await pressButton(/^Body/);
 
@@ -401,7 +397,7 @@ describe('zones', () => {
     expect((await loadStoredTalk(services)).zones).toEqual(expectedZones);
   });
 
-  test('points out a fixed time that exceeds the target', async () => {
+  test('warns of a fixed time that exceeds the target', async () => {
     await openEditor(PRO_FIELD_TALK, 'pro');
     await pressButton(/^Zones/);
 

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { openDatabase } from '../../src/database/openDatabase';
-import { TalkRepository } from '../../src/database/TalkRepository';
-import { buildEvent, buildSection, buildTalk } from '../support/builders';
+import { buildEvent, buildSection, buildSpeaker, buildTalk } from '../support/builders';
 import { buildRunSeries } from '../support/buildRunSeries';
 import { getHistoryRows, openHistory, openNewestResult } from '../support/historyActions';
+import { loadStoredTalks } from '../support/loadStoredTalks';
 import { renderApp } from '../support/renderApp';
 import { getTimerText } from '../support/runActions';
+import { startQuickStart } from '../support/startQuickStart';
 import {
   advanceTime,
   navigateBack,
@@ -17,7 +17,7 @@ import {
 
 const talk = buildTalk({
   title: 'Pitch',
-  speakers: ['Host', 'Guest'].map((name) => ({ id: name, name, colour: '#3B4FD8' })),
+  speakers: ['Host', 'Guest'].map((name) => buildSpeaker({ id: name, name })),
   sections: [
     buildSection({ id: 'Intro', plannedSec: 60, speakerId: 'Host' }),
     buildSection({ id: 'Demo', plannedSec: 180, speakerId: 'Guest' }),
@@ -55,8 +55,7 @@ describe('History', () => {
   });
 
   test('does not list a run in progress', async () => {
-    await renderApp();
-    await pressButton('Start 5 min');
+    await startQuickStart(5);
     await navigateBack();
 
     await pressButton('History');
@@ -142,7 +141,7 @@ describe('Results', () => {
     [/Pitch · Partial rehearsal/, { mode: 'practice', isPartial: true }],
     [/started on the watch/, { source: 'watch' }],
     [/Failed in Preflight: Tone$/, { preflight: { visual: true, haptic: null, audio: false } }],
-  ])('shows %s', async (expectedText, fields) => {
+  ])('shows the remark %s on a run to which it applies', async (expectedText, fields) => {
     await openNewestResult(buildSeed('pro', [fields]));
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -150,7 +149,7 @@ describe('Results', () => {
 });
 
 describe('the coach', () => {
-  test('speaks of this run alone without Pro', async () => {
+  test('uses only this run without Pro', async () => {
     await openNewestResult(buildSeed('free', LONG_DEMO_REHEARSALS));
 
     expect(screen.getByText('“Demo” took 4:00 instead of 3:00.')).toBeOnTheScreen();
@@ -180,7 +179,7 @@ describe('rehearsal times', () => {
   }
 
   async function loadPlannedSecs(services) {
-    const talks = await new TalkRepository(await openDatabase(services.sqlDriver)).loadTalks();
+    const talks = await loadStoredTalks(services);
     return talks.find(({ id }) => id === talk.id).sections.map((section) => section.plannedSec);
   }
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_ZONES } from '../../src/domain/talk/defaultZones';
 import { createI18n } from '../../src/i18n/createI18n';
 import { renderApp } from '../support/renderApp';
-import { getTimerText, waitForTapsToBeAccepted } from '../support/runActions';
+import { getTimerText, waitForDoubleTapGuard } from '../support/runActions';
 import { PITCH } from '../support/startPitch';
 import {
   enterText,
@@ -19,7 +19,7 @@ const TALK = { ...PITCH, autoAdvance: true, zones: [...DEFAULT_ZONES, FIXED_TIME
 describe.each(['de', 'es', 'fr', 'ja'])('in %s', (language) => {
   const { t } = createI18n(language);
 
-  async function selectTalkMenuItem(labelKey) {
+  async function renderAndSelectMenuItem(labelKey) {
     const now = new Date(2027, 0, 8, 16, 7);
     const services = await renderApp({ now, tier: 'pro', talks: [TALK], settings: { language } });
     await pressButton(t('home.talkMenu.label', { title: TALK.title }));
@@ -29,19 +29,19 @@ describe.each(['de', 'es', 'fr', 'ja'])('in %s', (language) => {
 
   async function startFromPreflight() {
     await pressButton(t('preflight.skip'));
-    await waitForTapsToBeAccepted();
+    await waitForDoubleTapGuard();
     await pressButton(t('run.start'));
   }
 
   async function openOptionsOfLiveRun() {
-    await selectTalkMenuItem('common.goLive');
+    await renderAndSelectMenuItem('common.goLive');
     await startFromPreflight();
     fireEvent.press(screen.getByHintText(t('run.options.hint')));
-    await waitForTapsToBeAccepted();
+    await waitForDoubleTapGuard();
   }
 
   test('finishes by a clock time', async () => {
-    await selectTalkMenuItem('common.goLive');
+    await renderAndSelectMenuItem('common.goLive');
     await pressElement('switch', t('preflight.useFinishTime'));
     await enterText('HH:mm', '16:30');
 
@@ -67,7 +67,7 @@ describe.each(['de', 'es', 'fr', 'ja'])('in %s', (language) => {
   });
 
   test('names the automatic next section and the fixed-time zone', async () => {
-    const services = await selectTalkMenuItem('common.goLive');
+    const services = await renderAndSelectMenuItem('common.goLive');
     await startFromPreflight();
 
     await suspendApp(services, 360_000);
@@ -77,7 +77,7 @@ describe.each(['de', 'es', 'fr', 'ja'])('in %s', (language) => {
   });
 
   test('rehearses one section', async () => {
-    await selectTalkMenuItem('common.rehearse');
+    await renderAndSelectMenuItem('common.rehearse');
     await pressElement('switch', t('preflight.singleSection'));
 
     await startFromPreflight();
@@ -86,7 +86,7 @@ describe.each(['de', 'es', 'fr', 'ja'])('in %s', (language) => {
   });
 
   test('imports a talk that it shared', async () => {
-    const { files } = await selectTalkMenuItem('home.talkMenu.share');
+    const { files } = await renderAndSelectMenuItem('home.talkMenu.share');
     files.setFileToPick('talk.json', files.sharedFiles[0].text);
 
     await pressButton(t('home.importTalk'));

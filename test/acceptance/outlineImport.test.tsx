@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { openDatabase } from '../../src/database/openDatabase';
-import { TalkRepository } from '../../src/database/TalkRepository';
+import { loadStoredTalks } from '../support/loadStoredTalks';
 import { renderApp } from '../support/renderApp';
-import { waitForTapsToBeAccepted } from '../support/runActions';
+import { waitForDoubleTapGuard } from '../support/runActions';
 import {
   enterText,
   navigateBack,
@@ -23,12 +22,8 @@ async function openPreview(text) {
   const services = await openImport();
   await enterText('Paste your outline', text);
   await pressButton('Preview');
-  await waitForTapsToBeAccepted();
+  await waitForDoubleTapGuard();
   return services;
-}
-
-async function loadStoredTalks(services) {
-  return new TalkRepository(await openDatabase(services.sqlDriver)).loadTalks();
 }
 
 test('stores a pasted outline as a talk', async () => {
@@ -130,7 +125,7 @@ describe('Back', () => {
     expect(screen.getByLabelText('Paste your outline')).toHaveDisplayValue(OUTLINE);
   });
 
-  test('keeps the pasted text when the question is cancelled', async () => {
+  test('keeps the pasted text when the confirmation is cancelled', async () => {
     const services = await openImport();
     await enterText('Paste your outline', OUTLINE);
 

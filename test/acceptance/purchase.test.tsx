@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { HttpPurchaseService } from '../../src/adapters/HttpPurchaseService';
 import { buildTalk } from '../support/builders';
-import { killApp, launchApp, renderApp } from '../support/renderApp';
+import { relaunchApp, renderApp } from '../support/renderApp';
 import { advanceTime, enterText, pressButton, suspendApp } from '../support/userActions';
 
 const FREE_QUOTA = '2 of 2 talks';
@@ -14,19 +14,19 @@ const talks = [
 ];
 
 /** `purchases` overrides fields of the fake purchase service. */
-function renderWithStore(purchases = {}, options = {}) {
+function renderWithPurchaseService(purchases = {}, options = {}) {
   const configure = (services) => Object.assign(services.purchases, purchases);
   return renderApp({ talks, configure, ...options });
 }
 
 async function openUpgradePrompt(purchases, options) {
-  const services = await renderWithStore(purchases, options);
+  const services = await renderWithPurchaseService(purchases, options);
   await pressButton('New talk');
   return services;
 }
 
-async function openSettings(purchases, options) {
-  const services = await renderWithStore(purchases, options);
+async function openPurchaseSettings(purchases, options) {
+  const services = await renderWithPurchaseService(purchases, options);
   await pressButton('Settings');
   return services;
 }
@@ -71,7 +71,7 @@ describe('Buy Pro', () => {
 
   test.each([
     ['the upgrade prompt', openUpgradePrompt],
-    ['Settings', openSettings],
+    ['Settings', openPurchaseSettings],
   ])('in %s reports an unreachable store and keeps the tier', async (_name, openScreen) => {
     await openScreen({ connection: 'unreachable' });
 
@@ -125,8 +125,7 @@ describe('Buy Pro', () => {
     const services = await openUpgradePrompt({ openCheckout: () => new Promise(() => {}) });
     await pressButton('Buy Pro');
 
-    await killApp();
-    await launchApp(services);
+    await relaunchApp(services);
 
     expect(getQuotaLabel()).toHaveTextContent(PRO_QUOTA);
   });
@@ -166,7 +165,7 @@ describe('Buy Pro', () => {
 describe('Restore purchase', () => {
   test.each([
     ['TEST-TOKEN', 'the upgrade prompt', openUpgradePrompt],
-    [' te st Tok en\n', 'Settings', openSettings],
+    [' te st Tok en\n', 'Settings', openPurchaseSettings],
   ])('accepts the code %j in %s', async (restoreCode, _name, openScreen) => {
     await openScreen();
 
@@ -188,7 +187,7 @@ describe('Restore purchase', () => {
   });
 
   test('keeps Pro when the store is unreachable', async () => {
-    await openSettings({ connection: 'unreachable' }, { tier: 'pro' });
+    await openPurchaseSettings({ connection: 'unreachable' }, { tier: 'pro' });
 
     await pressButton('Restore purchase');
 
@@ -198,7 +197,7 @@ describe('Restore purchase', () => {
 });
 
 test('copies the restore code from Settings', async () => {
-  const services = await openSettings({}, { tier: 'pro' });
+  const services = await openPurchaseSettings({}, { tier: 'pro' });
 
   await pressButton('Copy code');
 

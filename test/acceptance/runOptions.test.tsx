@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { DEFAULT_ZONES } from '../../src/domain/talk/defaultZones';
 import { loadStoredRuns } from '../support/loadStoredRuns';
-import { relaunchAfter, renderApp } from '../support/renderApp';
+import { relaunchApp, renderApp } from '../support/renderApp';
 import {
   getTimerText,
   openPreflight,
   openTimerOptions,
   pressStart,
-  waitForTapsToBeAccepted,
+  waitForDoubleTapGuard,
 } from '../support/runActions';
 import { PITCH, startPitch } from '../support/startPitch';
 import {
@@ -68,7 +68,7 @@ describe('finish by a clock time', () => {
     const services = await enterQuickFinishTime('16:30');
     await pressButton('Start');
 
-    await relaunchAfter(services, 60_000);
+    await relaunchApp(services, 60_000);
 
     expect(getTimerText()).toBe('22:00');
     expect(queryButton('Pause')).not.toBeOnTheScreen();
@@ -146,7 +146,7 @@ describe('changing the time mid-run', () => {
   test('survives a kill', async () => {
     const services = await subtractMinute();
 
-    await relaunchAfter(services, 10_000);
+    await relaunchApp(services, 10_000);
 
     expect(getTimerText()).toBe('13:40');
   });
@@ -165,8 +165,8 @@ describe('auto-advance', () => {
 
   test.each([
     ['backgrounding', suspendApp],
-    ['a kill', relaunchAfter],
-  ])('is in the right section after %s', async (_, interruptApp) => {
+    ['a kill', relaunchApp],
+  ])('is in the correct section after %s', async (_, interruptApp) => {
     const services = await startPitch({ talkFields });
 
     await interruptApp(services, 800_000);
@@ -203,7 +203,7 @@ describe('display choices', () => {
     await openTimerOptions();
 
     await pressElement('radio', choice);
-    await relaunchAfter(services, 5000);
+    await relaunchApp(services, 5000);
 
     expect(getTimerText()).toBe(expectedText);
   });
@@ -229,7 +229,7 @@ describe('display choices', () => {
     const warning = { remainingSec: 840, colour: '#112233', hapticPattern: 'long' };
     const services = await startPitch({ talkFields: { zones: [...DEFAULT_ZONES, warning] } });
 
-    await relaunchAfter(services, 60_000);
+    await relaunchApp(services, 60_000);
 
     expect(screen.getByTestId('run-screen')).toHaveStyle({ backgroundColor: '#112233' });
   });
@@ -249,7 +249,7 @@ describe('rehearsing from a section', () => {
     await pressElement('switch', 'Only this section');
     await pressButton('Skip checks');
     await pressStart();
-    await relaunchAfter(services, 499_000);
+    await relaunchApp(services, 499_000);
     await advanceTime(1000);
     await pressButton('End');
     return services;
@@ -281,7 +281,7 @@ describe('rehearsing from a section', () => {
 
   test('repeats the same section at Run again', async () => {
     await rehearseDemoAlone();
-    await waitForTapsToBeAccepted();
+    await waitForDoubleTapGuard();
 
     await pressButton('Run again');
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { killApp, launchApp, renderApp } from '../support/renderApp';
+import { relaunchApp, renderApp } from '../support/renderApp';
 import { startLightningTalk } from '../support/runActions';
+import { openSettings } from '../support/settingsActions';
 import {
   advanceTime,
   navigateBack,
@@ -8,12 +9,6 @@ import {
   pressDialogButton,
   pressElement,
 } from '../support/userActions';
-
-async function openSettings(seed = {}) {
-  const services = await renderApp(seed);
-  await pressButton('Settings');
-  return services;
-}
 
 /** Starts and ends on Home. */
 async function completeLiveRun() {
@@ -43,8 +38,7 @@ describe('language', () => {
     await pressButton(/^Language/);
     await pressDialogButton(services, 'Deutsch');
 
-    await killApp();
-    await launchApp(services);
+    await relaunchApp(services);
 
     expect(screen.getByText('Noch keine Vorträge')).toBeOnTheScreen();
   });
@@ -78,11 +72,16 @@ describe('appearance', () => {
 });
 
 describe('beta counters', () => {
-  test('are off on a fresh install and count no run', async () => {
+  test('are off on a fresh install', async () => {
+    await openSettings();
+
+    expect(screen.getByRole('switch', { name: /^Beta counters/ })).not.toBeChecked();
+  });
+
+  test('count no run while they are off', async () => {
     const services = await renderApp();
     await completeLiveRun();
     await pressButton('Settings');
-    expect(screen.getByRole('switch', { name: /^Beta counters/ })).not.toBeChecked();
 
     await pressElement('switch', /^Beta counters/);
     await pressButton('Share counters');

@@ -10,15 +10,10 @@ import {
   pressStart,
   startLightningTalk,
   startTalk,
-  waitForTapsToBeAccepted,
+  waitForDoubleTapGuard,
 } from '../support/runActions';
+import { startQuickStart } from '../support/startQuickStart';
 import { advanceTime, pressButton, suspendApp } from '../support/userActions';
-
-async function startFiveMinutes(options) {
-  const services = await renderApp(options);
-  await pressButton('Start 5 min');
-  return services;
-}
 
 describe('zones', () => {
   test.each([
@@ -26,12 +21,12 @@ describe('zones', () => {
     [225_000, 'Wrap up', '#FFC233'],
     [270_000, 'Finish now', '#A4161A'],
     [300_000, 'Over time', '#A4161A'],
-  ])('at %d ms shows "%s" on %s', async (elapsedMs, expectedWord, backgroundColor) => {
-    await startFiveMinutes();
+  ])('at %d ms shows "%s" on %s', async (elapsedMs, expectedLabel, backgroundColor) => {
+    await startQuickStart(5);
 
     await advanceTime(elapsedMs);
 
-    expect(screen.getByText(expectedWord)).toBeOnTheScreen();
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
     expect(screen.getByTestId('run-screen')).toHaveStyle({ backgroundColor });
   });
 
@@ -53,7 +48,7 @@ describe('zones', () => {
 
 describe('vibration and sound', () => {
   test('signals time up exactly at 0:00', async () => {
-    const { haptics } = await startFiveMinutes();
+    const { haptics } = await startQuickStart(5);
     await advanceTime(299_999);
     expect(haptics.playedPatterns).not.toContain('timeUp');
 
@@ -63,7 +58,7 @@ describe('vibration and sound', () => {
   });
 
   test('gives time up its own pattern and repeats it each minute', async () => {
-    const { haptics } = await startFiveMinutes();
+    const { haptics } = await startQuickStart(5);
 
     await advanceTime(420_000);
 
@@ -80,7 +75,7 @@ describe('vibration and sound', () => {
   });
 
   test('does not replay signals missed in the background', async () => {
-    const services = await startFiveMinutes();
+    const services = await startQuickStart(5);
 
     await suspendApp(services, 310_000);
     await advanceTime(2000);
@@ -88,12 +83,17 @@ describe('vibration and sound', () => {
     expect(services.haptics.playedPatterns).toEqual([]);
   });
 
-  test('sounds nothing in a live run by default, the notification included', async () => {
-    const { audio, notifications } = await startFiveMinutes();
+  test('gives the notification of a live run no sound by default', async () => {
+    const { notifications } = await startQuickStart(5);
+
     expect(notifications.scheduledNotification).toMatchObject({
       hasSound: false,
       hasVibration: true,
     });
+  });
+
+  test('plays no tone in a live run by default', async () => {
+    const { audio } = await startQuickStart(5);
 
     await advanceTime(300_000);
 
@@ -110,7 +110,7 @@ describe('vibration and sound', () => {
   });
 
   test('does not vibrate with vibration off', async () => {
-    const { haptics } = await startFiveMinutes({ settings: { isVibrationEnabled: false } });
+    const { haptics } = await startQuickStart(5, { settings: { isVibrationEnabled: false } });
 
     await advanceTime(300_000);
 
@@ -120,13 +120,13 @@ describe('vibration and sound', () => {
 
 describe('end notification', () => {
   test('is scheduled for time up at Start', async () => {
-    const { notifications } = await startFiveMinutes();
+    const { notifications } = await startQuickStart(5);
 
     expect(notifications.scheduledNotification.delayMs).toBe(300_000);
   });
 
   test.each(['Pause', 'End'])('is cancelled by %s', async (buttonName) => {
-    const { notifications } = await startFiveMinutes();
+    const { notifications } = await startQuickStart(5);
     await advanceTime(10_000);
 
     await pressButton(buttonName);
@@ -135,7 +135,7 @@ describe('end notification', () => {
   });
 
   test('is moved by Resume', async () => {
-    const { notifications } = await startFiveMinutes();
+    const { notifications } = await startQuickStart(5);
     await advanceTime(10_000);
     await pressButton('Pause');
     await advanceTime(40_000);
@@ -146,7 +146,7 @@ describe('end notification', () => {
   });
 
   test('is moved by a change of the target', async () => {
-    const { notifications } = await startFiveMinutes({ tier: 'pro' });
+    const { notifications } = await startQuickStart(5, { tier: 'pro' });
     await advanceTime(9000);
     await openTimerOptions();
 
@@ -156,7 +156,7 @@ describe('end notification', () => {
   });
 
   test('is replaced by a banner if the permission is denied', async () => {
-    await startFiveMinutes({
+    await startQuickStart(5, {
       configure: ({ notifications }) => {
         notifications.promptResponse = 'denied';
       },
@@ -171,7 +171,7 @@ describe('screen', () => {
     const { display } = await renderApp();
     await pressButton('From format');
     await pressButton('Run now: Lightning talk');
-    await waitForTapsToBeAccepted();
+    await waitForDoubleTapGuard();
     expect(display.isKeptAwake).toBe(true);
 
     await pressButton('Cancel');
@@ -183,7 +183,7 @@ describe('screen', () => {
     ['running', 60_000],
     ['over time', 400_000],
   ])('stays awake while %s', async (_, elapsedMs) => {
-    const { display } = await startFiveMinutes();
+    const { display } = await startQuickStart(5);
 
     await advanceTime(elapsedMs);
 
@@ -194,7 +194,7 @@ describe('screen', () => {
     ['Pause', true],
     ['End', false],
   ])('after %s has keep-awake set to %s', async (buttonName, expectedIsKeptAwake) => {
-    const { display } = await startFiveMinutes();
+    const { display } = await startQuickStart(5);
     await advanceTime(5000);
 
     await pressButton(buttonName);
@@ -247,7 +247,7 @@ describe('preflight', () => {
     expect(audio.playedTones).toEqual(['warning']);
   });
 
-  test('stores the verdicts with the run', async () => {
+  test('stores the check results with the run', async () => {
     const services = await renderPreflight();
     await passVisualCheck();
     await pressButton('Failed');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { loadStoredRuns } from '../support/loadStoredRuns';
-import { getTimerText, waitForTapsToBeAccepted } from '../support/runActions';
+import { getTimerText, waitForDoubleTapGuard } from '../support/runActions';
 import { startPitch } from '../support/startPitch';
 import { advanceTime, pressButton, queryButton } from '../support/userActions';
 
@@ -54,7 +54,7 @@ describe('recovery', () => {
     const services = await startPitch();
     await advanceTime(300_000 + overrunMs);
     await pressButton('Recovery plan');
-    await waitForTapsToBeAccepted();
+    await waitForDoubleTapGuard();
     return services;
   }
 
@@ -81,7 +81,7 @@ describe('recovery', () => {
     await openRecoveryPlan(90_000);
 
     await pressButton('Accept');
-    await waitForTapsToBeAccepted();
+    await waitForDoubleTapGuard();
     await pressButton('Next section');
 
     expect(screen.getByLabelText('Time left in section: 6:30')).toBeOnTheScreen();

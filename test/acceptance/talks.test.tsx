@@ -1,25 +1,22 @@
 import { screen, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { buildRun, buildTalk } from '../support/builders';
-import { killApp, launchApp, renderApp } from '../support/renderApp';
-import { getTimerText, startLightningTalk, waitForTapsToBeAccepted } from '../support/runActions';
+import { relaunchApp, renderApp } from '../support/renderApp';
+import { getTimerText, startLightningTalk, waitForDoubleTapGuard } from '../support/runActions';
+import { startQuickStart } from '../support/startQuickStart';
 import {
   advanceTime,
   enterText,
   navigateBack,
   pressButton,
   pressDialogButton,
+  selectTalkMenuItem,
 } from '../support/userActions';
 
 function buildTalks(talkCount) {
   return Array.from({ length: talkCount }, (_, index) =>
     buildTalk({ id: `talk-${index}`, title: `Talk ${index}` }),
   );
-}
-
-async function selectMenuItem(services, title, label) {
-  await pressButton(`More actions for ${title}`);
-  await pressDialogButton(services, label);
 }
 
 async function createBlankTalk() {
@@ -51,7 +48,7 @@ describe('quota', () => {
   test('does not count an archived talk', async () => {
     const services = await renderApp({ talks: buildTalks(2) });
 
-    await selectMenuItem(services, 'Talk 0', 'Archive');
+    await selectTalkMenuItem(services, 'Talk 0', 'Archive');
 
     expect(screen.getByText('1 of 2 talks')).toBeOnTheScreen();
   });
@@ -61,7 +58,7 @@ describe('quota', () => {
     const services = await renderApp({ talks: [...buildTalks(2), archivedTalk] });
     await pressButton('Archived');
 
-    await selectMenuItem(services, 'Old talk', 'Unarchive');
+    await selectTalkMenuItem(services, 'Old talk', 'Unarchive');
 
     expect(screen.getByRole('button', { name: /Buy Pro/ })).toBeOnTheScreen();
   });
@@ -112,9 +109,8 @@ describe('talks list', () => {
   test('stores a duplicate', async () => {
     const services = await renderApp({ talks: buildTalks(1) });
 
-    await selectMenuItem(services, 'Talk 0', 'Duplicate');
-    await killApp();
-    await launchApp(services);
+    await selectTalkMenuItem(services, 'Talk 0', 'Duplicate');
+    await relaunchApp(services);
 
     expect(screen.getByText('Talk 0 (copy)')).toBeOnTheScreen();
   });
@@ -125,7 +121,7 @@ describe('talks list', () => {
     });
     await pressButton('Archived');
 
-    await selectMenuItem(services, 'Old talk', 'Unarchive');
+    await selectTalkMenuItem(services, 'Old talk', 'Unarchive');
     await navigateBack();
 
     expect(screen.getByText('Old talk')).toBeOnTheScreen();
@@ -135,7 +131,7 @@ describe('talks list', () => {
     const [talk] = buildTalks(1);
     const services = await renderApp({ talks: [talk], runs: [buildRun({ talk })] });
 
-    await selectMenuItem(services, 'Talk 0', 'Delete');
+    await selectTalkMenuItem(services, 'Talk 0', 'Delete');
     await pressDialogButton(services, 'Delete');
 
     expect(screen.getByText('0 of 2 talks')).toBeOnTheScreen();
@@ -202,11 +198,10 @@ describe('quick start', () => {
   });
 
   test('can be saved as a talk that keeps its result', async () => {
-    await renderApp();
-    await pressButton('Start 5 min');
+    await startQuickStart(5);
     await advanceTime(60_000);
     await pressButton('End');
-    await waitForTapsToBeAccepted();
+    await waitForDoubleTapGuard();
 
     await pressButton('Save as talk');
     await navigateBack();

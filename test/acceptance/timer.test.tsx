@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { getDebugName, Reaction } from 'mobx';
 import { Profiler } from 'react';
 import { StyleSheet } from 'react-native';
-import { killApp, launchApp, renderApp } from '../support/renderApp';
+import { killApp, launchApp, relaunchApp, renderApp } from '../support/renderApp';
 import { getTimerText, startLightningTalk } from '../support/runActions';
+import { startQuickStart } from '../support/startQuickStart';
 import {
   advanceTime,
   navigateBack,
@@ -15,12 +16,6 @@ import {
 
 const HOUR_MS = 3_600_000;
 const DIGIT_HEIGHT_EM = 0.71;
-
-async function startQuickStart(minutes, options) {
-  const services = await renderApp(options);
-  await pressButton(`Start ${minutes} min`);
-  return services;
-}
 
 async function sampleTimerText(sampleCount, intervalMs) {
   const texts = [];
@@ -141,7 +136,7 @@ describe('cost of a running timer', () => {
 });
 
 describe('clock', () => {
-  test('is right after 60 s in the background', async () => {
+  test('shows the correct time after 60 s in the background', async () => {
     const services = await startQuickStart(5);
 
     await suspendApp(services, 60_000);
@@ -149,7 +144,7 @@ describe('clock', () => {
     expect(getTimerText()).toBe('4:00');
   });
 
-  test('is right in the first frame after 10 min of device sleep', async () => {
+  test('shows the correct time in the first frame after 10 min of device sleep', async () => {
     const services = await startQuickStart(20);
 
     await suspendApp(services, 600_000);
@@ -263,7 +258,7 @@ describe('taps', () => {
     expect(screen.getByLabelText('Time left in section: 0:15')).toBeOnTheScreen();
   });
 
-  test.each(['Next section', 'End'])('withdraws Undo 10 s after %s', async (buttonName) => {
+  test.each(['Next section', 'End'])('stops offering Undo 10 s after %s', async (buttonName) => {
     await renderApp();
     await startLightningTalk();
     await advanceTime(10_300);
@@ -287,13 +282,13 @@ describe('taps', () => {
   test.each([
     ['End it', '10:00'],
     ['Cancel', '4:30'],
-  ])('asks before a new run replaces the current one: %s', async (answer, expectedTime) => {
+  ])('asks before a new run replaces the current one: %s', async (buttonLabel, expectedTime) => {
     const services = await startQuickStart(5);
     await navigateBack();
     await advanceTime(30_000);
 
     await pressButton('Start 10 min');
-    await pressDialogButton(services, answer);
+    await pressDialogButton(services, buttonLabel);
 
     expect(screen.getByText(expectedTime)).toBeOnTheScreen();
   });
@@ -364,8 +359,7 @@ describe('storage failures', () => {
 
     services.sqlDriver.shouldFail = () => false;
     await advanceTime(3000);
-    await killApp();
-    await launchApp(services);
+    await relaunchApp(services);
 
     expect(screen.getByRole('heading', { name: 'Main point' })).toBeOnTheScreen();
   });

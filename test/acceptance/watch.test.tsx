@@ -2,9 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 import { FakeWatch } from '../../dev/fakes/FakeWatch';
 import { buildSection, buildTalk } from '../support/builders';
 import { loadStoredRuns } from '../support/loadStoredRuns';
-import { killApp, launchApp, renderApp } from '../support/renderApp';
+import { killApp, launchApp, relaunchApp, renderApp } from '../support/renderApp';
 import { getTimerText, openPreflight, startTalk } from '../support/runActions';
-import { advanceTime, pressButton, pressDialogButton, pressElement } from '../support/userActions';
+import { deleteAllData } from '../support/settingsActions';
+import {
+  advanceTime,
+  pressButton,
+  pressDialogButton,
+  pressElement,
+  selectTalkMenuItem,
+} from '../support/userActions';
 
 const TALK = buildTalk({
   title: 'Pitch',
@@ -274,11 +281,9 @@ describe('deletion', () => {
   test('deleting a talk reaches a watch that was out of range', async () => {
     const { services, watch } = await renderAppWithWatch();
     await setReachable(watch, false);
-    await pressButton('More actions for Pitch');
+    await selectTalkMenuItem(services, 'Pitch', 'Delete');
     await pressDialogButton(services, 'Delete');
-    await pressDialogButton(services, 'Delete');
-    await killApp();
-    await launchApp(services);
+    await relaunchApp(services);
 
     await setReachable(watch, true);
 
@@ -290,11 +295,8 @@ describe('deletion', () => {
     await setReachable(watch, false);
     watch.core.startTalk(TALK.id);
     await pressButton('Settings');
-    await pressButton(/^Delete all data/);
-    await pressDialogButton(services, 'Delete all');
-    await pressDialogButton(services, 'OK');
-    await killApp();
-    await launchApp(services);
+    await deleteAllData(services);
+    await relaunchApp(services);
 
     await setReachable(watch, true);
 

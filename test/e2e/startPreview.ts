@@ -45,13 +45,13 @@ export async function startPreview() {
   const browser = await chromium.launch({ executablePath });
   return {
     /** Opens the app with empty storage and a clock that `page.clock` controls. */
-    async openPage(query = '') {
+    async openPage() {
       const page = await browser.newPage({
         viewport: { width: 390, height: 844 },
         locale: 'en-US',
       });
       await page.clock.install();
-      await page.goto(`http://localhost:${port}/?${query}`, { timeout: 200_000 });
+      await page.goto(`http://localhost:${port}/`, { timeout: 200_000 });
       return page;
     },
     async stop() {

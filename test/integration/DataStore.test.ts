@@ -3,12 +3,12 @@ import { FakeWatch } from '../../dev/fakes/FakeWatch';
 import { convertPlanToTalk } from '../../src/domain/run/convertPlanToTalk';
 import { createQuickStart } from '../../src/domain/run/createQuickStart';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/Settings';
-import { createStores } from '../../src/stores/createStores';
 import { arbitraryUserData } from '../support/arbitraryUserData';
 import { createBackupText, restoreBackupText } from '../support/backupActions';
 import { buildBackupText } from '../support/buildBackupText';
-import { buildRun, buildRunPlan, buildSection, buildTalk } from '../support/builders';
+import { buildRun, buildRunPlan, buildSection, buildSpeaker, buildTalk } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
+import { createTestStores } from '../support/createTestStores';
 import { loadUserData } from '../support/loadUserData';
 
 const OLD_TALK = buildTalk({ id: 'old-talk', title: 'Confidential merger' });
@@ -17,7 +17,7 @@ const OLD_DATA = { talks: [OLD_TALK], runs: [buildRun({ id: 'old-run', talk: OLD
 const PRO_TALK = buildTalk({
   id: 'pro-talk',
   title: 'Team pitch',
-  speakers: [{ id: 'host', name: 'Host', colour: '#3B4FD8' }],
+  speakers: [buildSpeaker({ id: 'host', name: 'Host' })],
   zones: [
     { remainingPct: 100, colour: '#102030', hapticPattern: 'none' },
     { remainingSec: 120, colour: '#405060', hapticPattern: 'long' },
@@ -28,13 +28,10 @@ const PRO_TALK = buildTalk({
 });
 const NEW_DATA = { talks: [PRO_TALK], runs: [buildRun({ id: 'new-run', talk: PRO_TALK })] };
 
-const launchedStores = [];
-
 async function launchPhone(seed = {}) {
   const services = await createTestServices(seed);
   const watch = new FakeWatch(services);
-  const stores = await createStores(services);
-  launchedStores.push(stores);
+  const stores = await createTestStores(services);
   await jest.advanceTimersByTimeAsync(0);
   return { services, stores, watch };
 }
@@ -50,13 +47,6 @@ async function startQuickRun({ stores }, durationMs) {
   await jest.advanceTimersByTimeAsync(durationMs);
 }
 
-/** Leaves an edit of `OLD_TALK` in the write queue, waiting for its retry. */
-async function editTalkWhileWritesFail({ services, stores }) {
-  services.sqlDriver.shouldFail = () => true;
-  stores.talkStore.updateTalk('old-talk', { title: 'Pending title' });
-  await stores.writeQueue.flushWrites();
-}
-
 function allowWrites({ services }) {
   services.sqlDriver.shouldFail = () => false;
 }
@@ -69,7 +59,6 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  launchedStores.splice(0).forEach((stores) => stores.dispose());
   jest.useRealTimers();
 });
 
@@ -144,7 +133,6 @@ describe('a backup restored on another phone', () => {
     expect((await loadUserData(newPhone.services)).runs).toMatchObject([
       { state: 'abandoned', durationSec: 42 },
     ]);
-    expect(oldPhone.stores.runStore.session.state).toBe('running');
   });
 
   test('has a run whose write was waiting for a retry', async () => {
@@ -180,6 +168,15 @@ describe('a backup restored on another phone', () => {
 });
 
 describe('createBackup', () => {
+  test('leaves an unfinished run running', async () => {
+    const phone = await launchPhone();
+    await startQuickRun(phone, 42_000);
+
+    await createBackupText(phone);
+
+    expect(phone.stores.runStore.session.state).toBe('running');
+  });
+
   test('includes the changes that cannot be stored', async () => {
     const phone = await launchPhone(OLD_DATA);
     phone.services.sqlDriver.shouldFail = ({ sql }) => !sql.startsWith('select');
@@ -201,7 +198,7 @@ describe('restoreBackup', () => {
     await restoreBackupText(phone, await buildBackupText(NEW_DATA));
   }
 
-  test('executes only the statements that the next test makes fail', async () => {
+  test('executes no statement beyond STATEMENT_INDEXES', async () => {
     const phone = await launchPhone(OLD_DATA);
     phone.services.sqlDriver.shouldFail = jest.fn(() => false);
 
@@ -249,7 +246,9 @@ describe('restoreBackup', () => {
 
   test('is not overwritten by the retry of an earlier write', async () => {
     const phone = await launchPhone(OLD_DATA);
-    await editTalkWhileWritesFail(phone);
+    phone.services.sqlDriver.shouldFail = () => true;
+    phone.stores.talkStore.updateTalk('old-talk', { title: 'Pending title' });
+    await phone.stores.writeQueue.flushWrites();
     allowWrites(phone);
 
     await restoreNewData(phone);
@@ -303,13 +302,20 @@ describe('deleteAllData', () => {
     expect(phone.services.files.cachedFiles).toEqual([]);
   });
 
-  test('resets the settings and the counters', async () => {
+  test('resets the settings', async () => {
     const { stores } = await launchPhone({ settings: { countersEnabled: true, language: 'fr' } });
-    stores.counterStore.incrementCounter('talks_created');
 
     await stores.dataStore.deleteAllData();
 
     expect(stores.settingsStore.settings).toEqual(DEFAULT_SETTINGS);
+  });
+
+  test('resets the counters', async () => {
+    const { stores } = await launchPhone({ settings: { countersEnabled: true } });
+    stores.counterStore.incrementCounter('talks_created');
+
+    await stores.dataStore.deleteAllData();
+
     expect(stores.counterStore.counts.talks_created).toBe(0);
   });
 
@@ -353,7 +359,7 @@ describe('deleteAllData', () => {
 
     await phone.stores.dataStore.deleteAllData();
     phone.stores.dispose();
-    launchedStores.push(await createStores(phone.services));
+    await createTestStores(phone.services);
     phone.watch.setReachable(true);
     await jest.advanceTimersByTimeAsync(2000);
 

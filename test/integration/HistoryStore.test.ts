@@ -1,9 +1,9 @@
 import { autorun, when } from 'mobx';
 import { EMPTY_RUN_FILTER } from '../../src/domain/results/RunFilter';
-import { createStores } from '../../src/stores/createStores';
 import { buildEvent, buildSection, buildTalk } from '../support/builders';
 import { buildRunSeries } from '../support/buildRunSeries';
 import { createTestServices } from '../support/createTestServices';
+import { createTestStores } from '../support/createTestStores';
 import { loadStoredRuns } from '../support/loadStoredRuns';
 
 const ALL_RESULTS = { kind: 'history', filter: EMPTY_RUN_FILTER };
@@ -12,12 +12,10 @@ const talk = buildTalk({ sections: ['a', 'b'].map((id) => buildSection({ id, pla
 let services;
 let stores;
 
-afterEach(() => stores.dispose());
-
 async function storeRuns(fieldsByRun, tier = 'pro') {
   const runs = buildRunSeries(fieldsByRun.map((fields) => ({ talk, ...fields })));
   services = await createTestServices({ tier, talks: [talk], runs });
-  stores = await createStores(services);
+  stores = await createTestStores(services);
 }
 
 async function loadValue(query) {
@@ -31,15 +29,15 @@ function loadStatistics(filter = EMPTY_RUN_FILTER) {
 
 describe('statistics', () => {
   test.each([
-    ['at its target in whole seconds', { actualSecs: [100, 100.9] }, 1],
-    ['one second over', { actualSecs: [100, 101] }, 0],
-    ['at half its target', { actualSecs: [50, 50] }, 1],
+    ['at its target in whole seconds', 1, { actualSecs: [100, 100.9] }],
+    ['one second over', 0, { actualSecs: [100, 101] }],
+    ['at half its target', 1, { actualSecs: [50, 50] }],
     [
       'within an extended target',
-      { events: [buildEvent('adjustTarget', 1000, { deltaSec: 60 }), buildEvent('end', 250_000)] },
       1,
+      { events: [buildEvent('adjustTarget', 1000, { deltaSec: 60 }), buildEvent('end', 250_000)] },
     ],
-  ])('judge a live run that ended %s', async (_description, fields, onTimeRunCount) => {
+  ])('give a live run that ended %s an onTimeRunCount of %i', async (_, onTimeRunCount, fields) => {
     await storeRuns([fields]);
 
     expect((await loadStatistics()).totals).toMatchObject({ liveRunCount: 1, onTimeRunCount });

@@ -80,6 +80,10 @@ function spyOnSentText() {
   return () => sendMessage.mock.calls.map(([, message]) => message).join('\n');
 }
 
+function getReceivedSnapshots() {
+  return watch.receivedMessages.filter((text) => text.includes('"snapshot"'));
+}
+
 async function loadRun(runId) {
   return (await stores.savedRunStore.loadRun(runId))?.run ?? null;
 }
@@ -105,7 +109,7 @@ describe('talks', () => {
     await advanceTime(1000);
 
     expect(watch.getTalkTitles()).toEqual(['Keynote']);
-    expect(watch.receivedMessages.filter((text) => text.includes('"snapshot"'))).toHaveLength(1);
+    expect(getReceivedSnapshots()).toHaveLength(1);
   });
 
   test('50 talks are each sent once', async () => {
@@ -114,7 +118,7 @@ describe('talks', () => {
     await setUpDevices({ tier: 'pro', talks });
 
     expect(watch.getTalkTitles()).toHaveLength(50);
-    expect(watch.receivedMessages.filter((text) => text.includes('"snapshot"'))).toHaveLength(50);
+    expect(getReceivedSnapshots()).toHaveLength(50);
   });
 
   test('an archived talk leaves the watch', async () => {
@@ -126,7 +130,7 @@ describe('talks', () => {
     expect(watch.getTalkTitles()).toEqual([]);
   });
 
-  test('Delete all data queues none for an unreachable watch', async () => {
+  test('Delete all data queues no talk for an unreachable watch', async () => {
     await setUpDevices();
     await setReachable(false);
     const getSentText = spyOnSentText();
@@ -142,13 +146,21 @@ describe('talks', () => {
     expect(watch.storage.talks[0].sections[0].cue).toBeNull();
   });
 
-  test('buying Pro sends cues and enables the advanced controls', async () => {
+  test('buying Pro sends cues', async () => {
     await setUpDevices();
 
     await stores.entitlementStore.buyPro();
     await advanceTime();
 
     expect(watch.storage.talks[0].sections[0].cue).toBe('Smile');
+  });
+
+  test('buying Pro enables the advanced controls', async () => {
+    await setUpDevices();
+
+    await stores.entitlementStore.buyPro();
+    await advanceTime();
+
     expect(watch.storage.phoneState.hasAdvancedControls).toBe(true);
   });
 

@@ -9,6 +9,10 @@ export function buildSection({ id = 'section', ...fields } = {}) {
   return createSection({ id, name: id, plannedSec: 60, ...fields });
 }
 
+export function buildSpeaker(fields = {}) {
+  return { id: 'host', name: 'Host', colour: '#3B4FD8', ...fields };
+}
+
 /** `targetSec` defaults to the sum of the sections. */
 export function buildTalk({
   id = 'talk',

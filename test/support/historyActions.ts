@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from './renderApp';
-import { waitForTapsToBeAccepted } from './runActions';
+import { waitForDoubleTapGuard } from './runActions';
 import { advanceTime, pressButton } from './userActions';
 
 /** Finds the rows of History by the year of `buildRunSeries`. */
@@ -19,6 +19,6 @@ export async function openNewestResult(options) {
   const services = await openHistory(options);
   fireEvent.press(getHistoryRows()[0]);
   await advanceTime(0);
-  await waitForTapsToBeAccepted();
+  await waitForDoubleTapGuard();
   return services;
 }

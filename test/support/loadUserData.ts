@@ -1,14 +1,16 @@
-import { openDatabase } from '../../src/database/openDatabase';
-import { runs } from '../../src/database/schema';
-import { TalkRepository } from '../../src/database/TalkRepository';
+import { loadStoredRuns } from './loadStoredRuns';
+import { loadStoredTalks } from './loadStoredTalks';
+
+function compareIds(first, second) {
+  return first.id.localeCompare(second.id);
+}
 
 /** Returns the stored talks and runs by id, without the runs' device-specific `anchor`. */
 export async function loadUserData(services) {
-  const database = await openDatabase(services.sqlDriver);
-  const talks = await new TalkRepository(database).loadTalks();
-  const runRows = await database.select().from(runs).orderBy(runs.id);
+  const talks = await loadStoredTalks(services);
+  const runRows = await loadStoredRuns(services);
   return {
-    talks: talks.sort((first, second) => first.id.localeCompare(second.id)),
-    runs: runRows.map(({ anchor, ...row }) => row),
+    talks: talks.sort(compareIds),
+    runs: runRows.sort(compareIds).map(({ anchor, ...row }) => row),
   };
 }

@@ -53,8 +53,8 @@ export async function renderApp({
   return services;
 }
 
-export async function relaunchAfter(services, durationMs) {
+export async function relaunchApp(services, downtimeMs = 0) {
   await killApp();
-  services.clock.simulateSleep(durationMs);
+  services.clock.simulateSleep(downtimeMs);
   await launchApp(services);
 }

@@ -7,7 +7,7 @@ export function getTimerText() {
   return screen.getByRole('timer').props.children;
 }
 
-export function waitForTapsToBeAccepted() {
+export function waitForDoubleTapGuard() {
   return advanceTime(DOUBLE_TAP_GUARD_MS);
 }
 
@@ -25,7 +25,7 @@ export async function openPreflight(services, menuItem = 'Go live') {
 }
 
 export async function pressStart() {
-  await waitForTapsToBeAccepted();
+  await waitForDoubleTapGuard();
   await pressButton('Start');
 }
 

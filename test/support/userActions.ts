@@ -34,6 +34,11 @@ export async function pressDialogButton(services, label) {
   await advanceTime(0);
 }
 
+export async function selectTalkMenuItem(services, talkTitle, label) {
+  await pressButton(`More actions for ${talkTitle}`);
+  await pressDialogButton(services, label);
+}
+
 /** Sends the native back event to the top screen, which may prevent its removal. */
 export async function navigateBack() {
   const topScreen = screen.UNSAFE_root.findAll(({ props }) => props.onHeaderBackButtonClicked).at(

@@ -1,6 +1,6 @@
 import { FakeClock } from '../../dev/fakes/FakeClock';
 
-/** Stands in for the watch app around a compiled core: its clock, its ids and its link. */
+/** Simulates the watch app around a compiled core: its clock, its ids and its link. */
 export class SimulatedWatch {
   clock = new FakeClock();
   receivedMessages = [];

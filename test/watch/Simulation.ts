@@ -62,7 +62,7 @@ export class Simulation {
     });
   }
 
-  /** Time stands still while either side computes. The watch ticks at the end. */
+  /** The fake clock does not advance while either side computes. The watch ticks at the end. */
   async advanceTime(durationMs) {
     let hasElapsed = false;
     setTimeout(() => (hasElapsed = true), durationMs);

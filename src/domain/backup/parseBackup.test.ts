@@ -1,11 +1,11 @@
 import { buildBackupText } from '../../../test/support/buildBackupText';
-import { buildRun, buildSection, buildTalk } from '../../../test/support/builders';
+import { buildRun, buildSection, buildSpeaker, buildTalk } from '../../../test/support/builders';
 import { parseBackup } from './parseBackup';
 import { ignoreProgress } from './ReportProgress';
 import { formatTalkFile } from './talkFile';
 
 const TALK = buildTalk({
-  speakers: [{ id: 'host', name: 'Host', colour: '#3B4FD8' }],
+  speakers: [buildSpeaker({ id: 'host', name: 'Host' })],
   sections: [
     buildSection({ id: 'intro', speakerId: 'host', slideFrom: 2, slideTo: 4 }),
     buildSection({ id: 'demo' }),

@@ -3,7 +3,7 @@ import { applyRehearsalTimes } from './applyRehearsalTimes';
 import { getRunResult } from './getRunResult';
 
 /** Returns the outcome for a section of 100 s that took `actualSecs`, newest first. */
-function rehearseSection(actualSecs, fields = {}) {
+function getRehearsedSection(actualSecs, fields = {}) {
   const talk = buildTalk({ sections: [buildSection({ plannedSec: 100, ...fields })] });
   const results = actualSecs.map((sec) => getRunResult(buildRun({ talk, actualSecs: [sec] })));
   return applyRehearsalTimes(talk.sections, results)[0];
@@ -16,37 +16,37 @@ test.each([
   [[90, 90, 90, 200, 200, 200, 200], 90],
   [[90_000], 86_400],
 ])('plans the times %j as %i s', (actualSecs, expectedSec) => {
-  expect(rehearseSection(actualSecs).section.plannedSec).toBe(expectedSec);
+  expect(getRehearsedSection(actualSecs).section.plannedSec).toBe(expectedSec);
 });
 
 test('plans at least 5 s', () => {
-  expect(rehearseSection([3], { plannedSec: 20 }).section.plannedSec).toBe(5);
+  expect(getRehearsedSection([3], { plannedSec: 20 }).section.plannedSec).toBe(5);
 });
 
 test('ignores a time below a tenth of the planned time', () => {
-  expect(rehearseSection([9, 120]).section.plannedSec).toBe(120);
+  expect(getRehearsedSection([9, 120]).section.plannedSec).toBe(120);
 });
 
 test('moves a default minimum with the planned time', () => {
-  expect(rehearseSection([30]).section).toMatchObject({ plannedSec: 30, minSec: 15 });
+  expect(getRehearsedSection([30]).section).toMatchObject({ plannedSec: 30, minSec: 15 });
 });
 
 test('does not go below a minimum that the user set', () => {
-  expect(rehearseSection([30], { minSec: 80 })).toMatchObject({
+  expect(getRehearsedSection([30], { minSec: 80 })).toMatchObject({
     section: { plannedSec: 80, minSec: 80 },
     exception: 'minimum',
   });
 });
 
 test('keeps a fixed section', () => {
-  expect(rehearseSection([30], { fixed: true })).toMatchObject({
+  expect(getRehearsedSection([30], { fixed: true })).toMatchObject({
     section: { plannedSec: 100 },
     exception: 'fixed',
   });
 });
 
 test('keeps a section that was never measured', () => {
-  expect(rehearseSection([])).toMatchObject({
+  expect(getRehearsedSection([])).toMatchObject({
     section: { plannedSec: 100 },
     exception: 'unmeasured',
   });

@@ -15,7 +15,7 @@ test('spans the five newest durations', () => {
   expect(getFinishRange(talk, results)).toEqual({ minSec: 190, maxSec: 230, runCount: 5 });
 });
 
-test('outlasts a change of the planned times', () => {
+test('still uses runs from before a change of the planned times', () => {
   const replannedSections = sections.map((section) => ({ ...section, plannedSec: 110 }));
   const results = Array(3).fill(buildResult(220));
 

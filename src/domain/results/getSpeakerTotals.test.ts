@@ -1,10 +1,16 @@
-import { buildEvent, buildRun, buildSection, buildTalk } from '../../../test/support/builders';
+import {
+  buildEvent,
+  buildRun,
+  buildSection,
+  buildSpeaker,
+  buildTalk,
+} from '../../../test/support/builders';
 import { getRunResult } from './getRunResult';
 import { getSpeakerTotals } from './getSpeakerTotals';
 
 test('leaves a section that was not reached out of the planned time', () => {
   const talk = buildTalk({
-    speakers: [{ id: 'host', name: 'Host', colour: '#3B4FD8' }],
+    speakers: [buildSpeaker({ id: 'host', name: 'Host' })],
     sections: ['a', 'b'].map((id) => buildSection({ id, plannedSec: 60, speakerId: 'host' })),
   });
 

@@ -1,11 +1,11 @@
 import { getTrendLayout } from './getTrendLayout';
 
-function layOutDeltas(deltasSec) {
+function getLayoutForDeltas(deltasSec) {
   return getTrendLayout(deltasSec.map((deltaSec) => ({ startedAt: '2027-01-02', deltaSec })));
 }
 
-test('draws an overrun above the target line and a reserve below it, on one scale', () => {
-  expect(layOutDeltas([72, -24])).toMatchObject({
+test('draws an overrun above the target line and an underrun below it, on one scale', () => {
+  expect(getLayoutForDeltas([72, -24])).toMatchObject({
     targetY: '74%',
     bars: [
       { y: '2%', height: '72%', isOver: true },
@@ -15,5 +15,5 @@ test('draws an overrun above the target line and a reserve below it, on one scal
 });
 
 test('keeps runs visible that all ended at their target', () => {
-  expect(layOutDeltas([0, 0]).bars).toMatchObject([{ height: '2%' }, { height: '2%' }]);
+  expect(getLayoutForDeltas([0, 0]).bars).toMatchObject([{ height: '2%' }, { height: '2%' }]);
 });

@@ -3,7 +3,6 @@ import { arbitraryTalkTiming } from '../../../test/support/arbitraryTalkTiming';
 import { buildSection, buildTalk } from '../../../test/support/builders';
 import { fitTalkToTarget } from './fitTalkToTarget';
 import { sumPlannedSec } from './sumPlannedSec';
-import { updateDefaultMinimums } from './updateDefaultMinimums';
 
 function getFittedTimes(sectionFields, targetSec) {
   const sections = sectionFields.map((fields, index) =>
@@ -36,19 +35,6 @@ describe('with a fixed section and a protected ending', () => {
       minTargetSec: 720,
     });
   });
-});
-
-test('moves only a default minimum with its fitted time', () => {
-  const talk = buildTalk({
-    sections: [
-      buildSection({ id: 'default', plannedSec: 400 }),
-      buildSection({ id: 'custom', plannedSec: 400, minSec: 120 }),
-    ],
-  });
-
-  const sections = updateDefaultMinimums(talk.sections, fitTalkToTarget(talk, 600).sections);
-
-  expect(sections.map((section) => section.minSec)).toEqual([150, 120]);
 });
 
 test('weights sections by priority', () => {

@@ -1,4 +1,4 @@
-import { array, assert, constantFrom, oneof, property, string } from 'fast-check';
+import fc from 'fast-check';
 import { parseDuration } from './parseDuration';
 
 test.each([
@@ -92,11 +92,25 @@ test.each([
 });
 
 test('returns null or a non-negative integer for any text', () => {
-  const fragment = constantFrom('0', '1', '59', '９', ':', '.', ',', ' ', '-', 'h', 'm', 's', '半');
-  const durationLikeText = array(fragment).map((fragments) => fragments.join(''));
+  const fragment = fc.constantFrom(
+    '0',
+    '1',
+    '59',
+    '９',
+    ':',
+    '.',
+    ',',
+    ' ',
+    '-',
+    'h',
+    'm',
+    's',
+    '半',
+  );
+  const durationLikeText = fc.array(fragment).map((fragments) => fragments.join(''));
 
-  assert(
-    property(oneof(string({ unit: 'binary' }), durationLikeText), (text) => {
+  fc.assert(
+    fc.property(fc.oneof(fc.string({ unit: 'binary' }), durationLikeText), (text) => {
       expect(String(parseDuration(text))).toMatch(/^(null|\d+)$/);
     }),
     { seed: 1, numRuns: 2000 },

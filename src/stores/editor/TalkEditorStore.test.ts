@@ -97,11 +97,15 @@ describe('typed fields', () => {
     const { draft } = store.sectionEditors[0];
     const fields = fc.constantFrom('name', 'plannedSec', 'minSec', 'slideFrom', 'slideTo', 'cue');
     const texts = fc.oneof(fc.nat(20).map(String), fc.stringMatching(/^[\d:smh ]{0,5}$/));
+    const editEndings = fc.constantFrom(
+      () => {},
+      () => draft.commitTexts(),
+    );
 
     fc.assert(
-      fc.property(fields, texts, fc.boolean(), (field, text, shouldBlur) => {
+      fc.property(fields, texts, editEndings, (field, text, finishEdit) => {
         draft.setText(field, text);
-        if (shouldBlur) draft.commitTexts();
+        finishEdit();
         return talkContentSchema.safeParse(store.editedTalk.talk).success;
       }),
       { seed: 1, numRuns: 2000 },

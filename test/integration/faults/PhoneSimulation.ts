@@ -1,12 +1,13 @@
 import { getRunProgress } from '../../../src/domain/run/getRunProgress';
 import { createRunSetup } from '../../../src/domain/run/RunSetup';
 import { createStores } from '../../../src/stores/createStores';
+import { createBackupText, restoreBackupText } from '../../support/backupActions';
 import { buildSection, buildTalk } from '../../support/builders';
 import { createTestServices } from '../../support/createTestServices';
 import { loadStoredRuns } from '../../support/loadStoredRuns';
 import { RunModel } from './RunModel';
 
-const ABANDONMENT_MS = 7 * 3_600_000;
+const ABANDONING_DOWNTIME_MS = 7 * 3_600_000;
 const TALK = buildTalk({
   sections: ['a', 'b', 'c', 'd'].map((id) => buildSection({ id, plannedSec: 1200 })),
 });
@@ -25,7 +26,7 @@ export class PhoneSimulation {
   tier = 'free';
   areWritesFailing = false;
   // Only wall time bridges a reboot, so a reboot and a clock change between two successful writes
-  // leave the interval unknowable. The simulation skips whichever would come second.
+  // make the interval indeterminate. The simulation skips whichever would come second.
   hasUnstoredClockChange = false;
   hasUnstoredReboot = false;
   currentRunId = null;
@@ -95,7 +96,7 @@ export class PhoneSimulation {
     this.runs = { ...this.runs, [this.currentRunId]: RunModel.start(this.nowMs, TALK) };
   }
 
-  tapButton(command) {
+  executeCommand(command) {
     this.stores.runStore.session?.executeCommand(command);
     this.applyCommandToModel(command);
   }
@@ -112,9 +113,9 @@ export class PhoneSimulation {
     await this.launchApp();
   }
 
-  async killAppOvernight() {
+  async killAppPastAbandonmentTimeout() {
     this.storedRuns = mapValues(this.storedRuns, (run) => run.abandon());
-    await this.killApp({ durationMs: ABANDONMENT_MS, clockChangeMs: 0 });
+    await this.killApp({ durationMs: ABANDONING_DOWNTIME_MS, clockChangeMs: 0 });
   }
 
   async rebootDevice(downtimeMs) {
@@ -143,16 +144,13 @@ export class PhoneSimulation {
 
   async createBackup() {
     if (this.areWritesFailing) return;
-    await this.stores.dataStore.createBackup();
-    const runs = mapValues(this.runs, (run) => run.abandon());
-    this.backup = { text: this.services.files.cachedFiles.at(-1).text, runs };
+    const text = await createBackupText(this);
+    this.backup = { text, runs: mapValues(this.runs, (run) => run.abandon()) };
   }
 
   async restoreBackup() {
     if (!this.backup) return;
-    const { dataStore } = this.stores;
-    this.services.files.setFileToPick('backup.json', this.backup.text);
-    const restoration = dataStore.pickBackup().then((backup) => dataStore.restoreBackup(backup));
+    const restoration = restoreBackupText(this, this.backup.text);
     if (this.areWritesFailing || this.unfinishedRun) {
       await expect(restoration).rejects.toThrow(/blocked|Injected failure/);
       return;

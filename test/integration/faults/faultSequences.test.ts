@@ -25,7 +25,7 @@ function createStep(weight, method, argument = fc.constant(null)) {
 }
 
 const step = fc.oneof(
-  createStep(14, 'tapButton', command),
+  createStep(14, 'executeCommand', command),
   createStep(3, 'startRun'),
   createStep(3, 'suspendApp', interruption),
   createStep(3, 'killApp', interruption),
@@ -33,7 +33,7 @@ const step = fc.oneof(
   createStep(3, 'setWritesFailing', fc.constantFrom(true, false, false)),
   createStep(2, 'createBackup'),
   createStep(2, 'restoreBackup'),
-  createStep(1, 'killAppOvernight'),
+  createStep(1, 'killAppPastAbandonmentTimeout'),
   createStep(1, 'buyPro', connection),
   createStep(1, 'restorePurchase', connection),
 );

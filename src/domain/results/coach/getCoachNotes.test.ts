@@ -1,4 +1,10 @@
-import { buildEvent, buildRun, buildSection, buildTalk } from '../../../../test/support/builders';
+import {
+  buildEvent,
+  buildRun,
+  buildSection,
+  buildSpeaker,
+  buildTalk,
+} from '../../../../test/support/builders';
 import { getRunResult } from '../getRunResult';
 import { getBasicCoachNotes, getFullCoachNotes } from './getCoachNotes';
 
@@ -18,15 +24,15 @@ function buildResult(actualSecs, fields = {}) {
   return getRunResult(buildRun({ talk: buildPitch(), actualSecs, ...fields }));
 }
 
-/** Takes the section times of each run, newest first, and coaches the newest. */
-function coachRuns(actualSecsByRun, fields = {}) {
+/** Takes the section times of each run, newest first, and returns the notes on the newest. */
+function getNotesForRuns(actualSecsByRun, fields = {}) {
   const [result, ...earlierResults] = actualSecsByRun.map((secs) => buildResult(secs, fields));
   return getFullCoachNotes(result, earlierResults);
 }
 
-/** As `coachRuns`, with the other sections as planned. */
-function coachDemoTimes(demoSecs, fields = {}) {
-  return coachRuns(
+/** As `getNotesForRuns`, with the other sections as planned. */
+function getNotesForDemoTimes(demoSecs, fields = {}) {
+  return getNotesForRuns(
     demoSecs.map((demoSec) => [100, demoSec, 100]),
     fields,
   );
@@ -103,25 +109,25 @@ describe('a run of one section', () => {
   const talk = buildTalk({ sections: [buildSection({ plannedSec: 300 })] });
 
   test('gets only a note on its total', () => {
-    expect(getKinds(coachRuns([[400], [400], [400]], { talk }))).toEqual(['overTarget']);
+    expect(getKinds(getNotesForRuns([[400], [400], [400]], { talk }))).toEqual(['overTarget']);
   });
 
   test('gets no note if it ended before half its target', () => {
-    expect(coachRuns([[20]], { talk })).toEqual([]);
+    expect(getNotesForRuns([[20]], { talk })).toEqual([]);
   });
 
   test('gets only a note on the section in a partial rehearsal', () => {
-    expect(getKinds(coachRuns([[400]], { talk, isPartial: true }))).toEqual(['sectionOver']);
+    expect(getKinds(getNotesForRuns([[400]], { talk, isPartial: true }))).toEqual(['sectionOver']);
   });
 });
 
 test('an abandoned run gets no note', () => {
-  expect(coachRuns([[200]], { abandonedAtMs: 900_000 })).toEqual([]);
+  expect(getNotesForRuns([[200]], { abandonedAtMs: 900_000 })).toEqual([]);
 });
 
 describe('section patterns', () => {
   test('report how often a section ran long, and the median of those times', () => {
-    const [, note] = coachDemoTimes([450, 400, 460, 500]);
+    const [, note] = getNotesForDemoTimes([450, 400, 460, 500]);
 
     expect(note).toMatchObject({ kind: 'runsLong', matchCount: 3, runCount: 4, medianSec: 460 });
   });
@@ -134,8 +140,8 @@ describe('section patterns', () => {
     ['three short runs', [350, 340, 360], ['onTarget', 'runsShort']],
     ['a range of 40% of the plan', [400, 320, 480], ['onTarget', 'varies']],
     ['a narrower range', [400, 321, 480], ['onTarget']],
-  ])('after %s', (_description, demoSecs, expectedKinds) => {
-    expect(getKinds(coachDemoTimes(demoSecs))).toEqual(expectedKinds);
+  ])('after %s, %j, lead to the notes %j', (_description, demoSecs, expectedKinds) => {
+    expect(getKinds(getNotesForDemoTimes(demoSecs))).toEqual(expectedKinds);
   });
 
   test('ignore runs in which the section had another planned time', () => {
@@ -152,7 +158,7 @@ describe('section patterns', () => {
       events: [buildEvent('end', 700_000)],
     };
 
-    expect(getKinds(coachRuns([[], [], []], fields))).toEqual(['overTarget']);
+    expect(getKinds(getNotesForRuns([[], [], []], fields))).toEqual(['overTarget']);
   });
 
   test('include partial rehearsals', () => {
@@ -165,7 +171,7 @@ describe('section patterns', () => {
   });
 
   test('are limited to the largest deviations that fit into three notes', () => {
-    const notes = coachRuns(Array(3).fill([120, 460, 180]));
+    const notes = getNotesForRuns(Array(3).fill([120, 460, 180]));
 
     expect(notes).toMatchObject([
       { kind: 'overTarget' },
@@ -177,25 +183,28 @@ describe('section patterns', () => {
 
 describe('a short last section', () => {
   test('is a rushed ending if it repeatedly started late', () => {
-    const notes = coachRuns(Array(3).fill([120, 420, 60]));
+    const notes = getNotesForRuns(Array(3).fill([120, 420, 60]));
 
     expect(getKinds(notes)).toEqual(['onTarget', 'rushedEnding', 'runsLong']);
   });
 
   test('only runs short if it started on time', () => {
-    expect(getKinds(coachRuns(Array(3).fill([100, 400, 60])))).toEqual(['onTarget', 'runsShort']);
+    expect(getKinds(getNotesForRuns(Array(3).fill([100, 400, 60])))).toEqual([
+      'onTarget',
+      'runsShort',
+    ]);
   });
 });
 
 describe('finishing far too early', () => {
   test('replaces the note on the total after three runs', () => {
-    const [note] = coachDemoTimes([200, 250, 220]);
+    const [note] = getNotesForDemoTimes([200, 250, 220]);
 
     expect(note).toMatchObject({ kind: 'finishesEarly', matchCount: 3, medianSec: 420 });
   });
 
   test('is not reported once a run is on target', () => {
-    const [note] = coachDemoTimes([400, 200, 200, 200]);
+    const [note] = getNotesForDemoTimes([400, 200, 200, 200]);
 
     expect(note.kind).toBe('onTarget');
   });
@@ -207,24 +216,26 @@ describe('the trend', () => {
     [[405, 420, 435, 410], { kind: 'converging', runCount: 3, fromSec: 635, toSec: 605 }],
     [[435, 420, 410, 405], { kind: 'diverging', runCount: 4, fromSec: 605, toSec: 635 }],
   ])('of the rehearsals %j is %j', (demoSecs, expectedNote) => {
-    expect(coachDemoTimes(demoSecs, { mode: 'practice' })).toContainEqual(expectedNote);
+    expect(getNotesForDemoTimes(demoSecs, { mode: 'practice' })).toContainEqual(expectedNote);
   });
 
   test.each([
     ['two rehearsals', [400, 435], 'practice'],
     ['rehearsals that change direction', [400, 435, 420], 'practice'],
     ['a change of under 15 s', [400, 407, 414], 'practice'],
-    ['a growing reserve', [370, 385, 400], 'practice'],
+    ['falling durations that are still on target', [370, 385, 400], 'practice'],
     ['live runs', [400, 420, 435], 'live'],
   ])('is absent for %s', (_description, demoSecs, mode) => {
-    expect(coachDemoTimes(demoSecs, { mode }).filter((note) => 'fromSec' in note)).toEqual([]);
+    expect(getNotesForDemoTimes(demoSecs, { mode }).filter((note) => 'fromSec' in note)).toEqual(
+      [],
+    );
   });
 });
 
 test('names the speaker who took more than the planned share', () => {
-  const speakers = ['host', 'guest'].map((id) => ({ id, name: id, colour: '#000000' }));
+  const speakers = ['host', 'guest'].map((id) => buildSpeaker({ id, name: id }));
 
-  const notes = coachRuns([[200, 300, 100]], { talk: buildPitch({ speakers }) });
+  const notes = getNotesForRuns([[200, 300, 100]], { talk: buildPitch({ speakers }) });
 
   expect(notes[2]).toEqual({
     kind: 'speakerShare',
