@@ -59,7 +59,7 @@ export const runs = sqliteTable('runs', {
   outcome: text('outcome').$type<RunOutcome>().notNull(),
   durationSec: integer('duration_sec').notNull(),
   targetSec: integer('target_sec').notNull(),
-  /** `deltaSec` by section id, for the sections with speaking time. */
+  /** `deltaSec` by section id, for the sections that pass `isSectionSample`. */
   sectionDeltas: text('section_deltas', { mode: 'json' }).$type<Record<string, number>>().notNull(),
 
   anchor: text('anchor', { mode: 'json' }).$type<RunAnchor>(),

@@ -13,7 +13,7 @@ const MIN_SPEAKING_TIME_RATIO = 0.1;
 type TalkStructure = { targetSec: number; sectionIds: string[] };
 
 /** False also for a section that the user only tapped through. */
-export function isSpeakingTime({ status, section, actualSec }: SectionResult): boolean {
+function isSpeakingTime({ status, section, actualSec }: SectionResult): boolean {
   return status === 'measured' && actualSec >= section.plannedSec * MIN_SPEAKING_TIME_RATIO;
 }
 

@@ -1,7 +1,7 @@
 import type { ClockReading } from '../time/ClockReading';
 import type { Run } from './Run';
 
-/** Maps a run's time to this device's clock: the reading at its last activity, and its `atMs` then. */
+/** This device's clock reading at a run's last activity, and the run's `atMs` at that reading. */
 export type RunAnchor = ClockReading & { atMs: number };
 
 /** `anchor` is null for a run restored from a backup. */
