@@ -10,9 +10,9 @@ export class FakeFileService implements FileService {
   /** The picker's next result; `null` cancels it. */
   fileToPick: PickedFile | null = null;
 
-  setFileToPick(name: string, content: string | Uint8Array): void {
+  setFileToPick(content: string | Uint8Array): void {
     const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-    this.fileToPick = { name, sizeBytes: bytes.length, readBytes: () => Promise.resolve(bytes) };
+    this.fileToPick = { sizeBytes: bytes.length, readBytes: () => Promise.resolve(bytes) };
   }
 
   pickFile(): Promise<PickedFile | null> {

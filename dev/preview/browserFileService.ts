@@ -10,7 +10,6 @@ function downloadFile(fileName: string, mimeType: string, chunks: string[]): Pro
 
 function createPickedFile(file: File): PickedFile {
   return {
-    name: file.name,
     sizeBytes: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
   };

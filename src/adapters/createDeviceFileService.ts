@@ -26,7 +26,7 @@ async function pickFile(): Promise<PickedFile | null> {
   const asset = assets?.[0];
   if (!asset) return null;
   const file = new File(asset.uri);
-  return { name: asset.name, sizeBytes: asset.size ?? file.size, readBytes: () => file.bytes() };
+  return { sizeBytes: asset.size ?? file.size, readBytes: () => file.bytes() };
 }
 
 function createExportDirectory(): Directory {

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getMaxMegabytes, type FileKind } from '../domain/backup/fileFormats';
 import { InvalidFileError } from '../domain/backup/InvalidFileError';
-import { BlockedTaskError } from '../stores/data/BlockedTaskError';
+import { UnfinishedRunError } from '../stores/data/UnfinishedRunError';
 import { useServices } from './ServicesContext';
 import { useDialogs } from './useDialogs';
 
@@ -37,8 +37,8 @@ export function useDataAction(): (action: DataAction, executeAction: () => Promi
       const expectedKind = action === 'importTalk' ? 'talk' : 'backup';
       return showMessage(title, describeInvalidFile(t, error, expectedKind));
     }
-    if (error instanceof BlockedTaskError) {
-      return showMessage(title, t(`data.causes.${error.reason}`));
+    if (error instanceof UnfinishedRunError) {
+      return showMessage(title, t('data.causes.unfinishedRun'));
     }
     logError(`Execute ${action}`, error);
     return showMessage(title, t('data.causes.unknown'));

@@ -9,8 +9,10 @@ import { joinDetails } from './joinDetails';
 export function describeRunRemarks(t: TFunction, run: Run, result: RunResult): string[] {
   const outcome = getRunOutcome(result);
   const failedChecks = PREFLIGHT_CHECKS.filter((check) => run.preflight?.[check] === false);
+  const hasUnreachedSection = result.sections.some(({ status }) => status === 'notReached');
   return [
     outcome === 'abandoned' && t('results.remarks.abandoned'),
+    outcome === 'endedEarly' && hasUnreachedSection && t('results.remarks.unreachedSections'),
     outcome === 'partial' && t('preflight.partialNote'),
     result.targetSec !== run.plan.targetSec &&
       t('results.remarks.targetChanged', {

@@ -109,8 +109,8 @@ function renderResults(locale: ReportLocale, { summaries, resultCount }: History
       heading: t('report.difference'),
       className: 'number',
       renderCell: ({ outcome, durationSec, targetSec }) =>
-        outcome === 'abandoned'
-          ? t('results.outcomes.abandoned')
+        outcome === 'abandoned' || (outcome === 'endedEarly' && durationSec < targetSec)
+          ? t(`results.outcomes.${outcome}`)
           : renderDelta(durationSec - targetSec),
     },
   ]);

@@ -1,5 +1,4 @@
 export type PickedFile = {
-  name: string;
   /** Known before the content is read. */
   sizeBytes: number;
   readBytes(): Promise<Uint8Array>;

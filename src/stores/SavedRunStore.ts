@@ -70,7 +70,7 @@ export class SavedRunStore {
     return new Map(this.unwrittenRuns);
   }
 
-  /** Follows `WriteQueue.replaceAllWrites`, which drops the writes of these runs. */
+  /** Follows `WriteQueue.replaceWrites`, which drops the writes of these runs. */
   clearUnwrittenRuns(): void {
     this.unwrittenRuns.clear();
   }

@@ -38,9 +38,13 @@ export class WriteQueue {
     return this.lastFlush;
   }
 
-  /** Executes `write` in place of all pending writes. If it rejects, they stay pending. */
-  replaceAllWrites(write: Write): Promise<void> {
-    const replacement = this.lastFlush.then(write).then(() => this.pendingWrites.clear());
+  /** Executes `write` in place of the pending writes whose key matches. If it rejects, they stay. */
+  replaceWrites(keyPattern: RegExp, write: Write): Promise<void> {
+    const replacement = this.lastFlush.then(write).then(() => {
+      for (const key of this.pendingWrites.keys()) {
+        if (keyPattern.test(key)) this.pendingWrites.delete(key);
+      }
+    });
     const resumeWrites = (): Promise<boolean> => this.executePendingWrites();
     this.lastFlush = replacement.then(resumeWrites, resumeWrites);
     return replacement;

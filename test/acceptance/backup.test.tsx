@@ -56,7 +56,7 @@ const USER_DATA = {
 const EXPORTED_AT = '2027-01-05T18:30:00.000Z';
 
 async function pickBackup(services, content) {
-  services.files.setFileToPick('backup.json', content);
+  services.files.setFileToPick(content);
   await pressButton(/^Restore a backup/);
 }
 
@@ -67,7 +67,7 @@ async function restoreBackup(services, content) {
 }
 
 async function importTalk(services, content) {
-  services.files.setFileToPick('talk.json', content);
+  services.files.setFileToPick(content);
   await pressButton('Import a shared talk');
 }
 

@@ -87,7 +87,7 @@ describe.each(['de', 'es', 'fr', 'ja'])('in %s', (language) => {
 
   test('imports a talk that it shared', async () => {
     const { files } = await renderAndSelectMenuItem('home.talkMenu.share');
-    files.setFileToPick('talk.json', files.sharedFiles[0].text);
+    files.setFileToPick(files.sharedFiles[0].text);
 
     await pressButton(t('home.importTalk'));
 

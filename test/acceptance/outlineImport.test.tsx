@@ -55,7 +55,7 @@ test('replaces the import screen, so that Back from the editor leads to Home', a
 
 test('previews a picked file', async () => {
   const services = await openImport();
-  services.files.setFileToPick('planets.md', OUTLINE);
+  services.files.setFileToPick(OUTLINE);
 
   await pressButton('Choose a file');
 
@@ -109,7 +109,7 @@ test.each([
   ['that is not text', Uint8Array.of(0xff, 0xd8, 0xff), /Save the file as UTF-8/],
 ])('says why a file %s is refused', async (_, content, expectedMessage) => {
   const services = await openImport();
-  services.files.setFileToPick('planets.md', content);
+  services.files.setFileToPick(content);
 
   await pressButton('Choose a file');
 

@@ -177,7 +177,7 @@ test('the database has the device state', async () => {
 
 test('the talk file has every Pro field', async () => {
   await launchPhone();
-  phone.services.files.setFileToPick('talk.json', readFixture('talk.json'));
+  phone.services.files.setFileToPick(readFixture('talk.json'));
 
   expect(await phone.stores.dataStore.pickTalk()).toMatchObject(EXPECTED_PITCH);
 });

@@ -5,6 +5,6 @@ export async function createBackupText({ services, stores }) {
 }
 
 export async function restoreBackupText({ services, stores }, backupText) {
-  services.files.setFileToPick('backup.json', backupText);
+  services.files.setFileToPick(backupText);
   await stores.dataStore.restoreBackup(await stores.dataStore.pickBackup());
 }

@@ -84,7 +84,6 @@ export const coach = {
     tooShort: 'Diese Zeiten lassen sich nicht anpassen: Sie brauchen mindestens {{duration}}.',
     noFlexibleSections:
       'Diese Zeiten lassen sich nicht anpassen: Alle Abschnitte sind fest oder geschützt.',
-    archived: 'Dieser Vortrag ist archiviert. Hole ihn aus dem Archiv, um den Plan zu ändern.',
     exceptions: {
       unmeasured: 'Für „{{name}}“ gibt es noch keine gemessene Zeit.',
       fixed: '„{{name}}“ ist fest und behält seine Zeit.',
@@ -94,5 +93,7 @@ export const coach = {
       title: 'Noch keine gemessenen Zeiten',
       message: 'Probe diesen Vortrag und markiere jeden Abschnittswechsel selbst.',
     },
+    readOnly:
+      'Dieser Vortrag ist archiviert oder über deinem Limit, daher lässt sich sein Plan nicht ändern.',
   },
 };

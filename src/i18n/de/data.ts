@@ -60,8 +60,6 @@ export const data = {
   causes: {
     unknown: 'Prüfe den freien Speicher und versuche es erneut.',
     unfinishedRun: 'Ein Timer läuft noch oder ist pausiert. Beende ihn zuerst.',
-    failedWrites:
-      'Deine letzten Änderungen sind noch nicht gespeichert. Gib Speicher frei und versuche es erneut.',
     unreadable:
       'Die Datei ließ sich nicht lesen. Liegt sie in einer Cloud, lade sie zuerst herunter.',
     notText:

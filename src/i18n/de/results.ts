@@ -44,6 +44,7 @@ export const results = {
     automatic: 'Automatisch gewechselte Abschnitte zählen nicht als gemessene Redezeit.',
     watch: 'Dieser Durchlauf wurde auf der Uhr gestartet.',
     failedChecks: 'Im Startcheck fehlgeschlagen: {{checks}}',
+    unreachedSections: 'Dieser Durchlauf endete vor dem letzten Abschnitt.',
   },
   endedEarlyBy: '{{duration}} früher beendet',
 };

@@ -82,7 +82,6 @@ export const coach = {
     apply: 'Apply to talk',
     tooShort: 'These times can’t be fitted: they need at least {{duration}}.',
     noFlexibleSections: 'These times can’t be fitted: every section is fixed or protected.',
-    archived: 'This talk is archived. Unarchive it to change its plan.',
     exceptions: {
       unmeasured: '“{{name}}” has no measured time yet.',
       fixed: '“{{name}}” is fixed and keeps its time.',
@@ -92,5 +91,6 @@ export const coach = {
       title: 'No measured times yet',
       message: 'Rehearse this talk and mark each section change yourself.',
     },
+    readOnly: 'This talk is archived or over your limit, so its plan can’t be changed.',
   },
 } as const;

@@ -60,7 +60,6 @@ export const data = {
   causes: {
     unknown: 'Check your free storage, then try again.',
     unfinishedRun: 'A timer is still running or paused. End it first.',
-    failedWrites: 'Your latest changes couldn’t be saved yet. Free some storage, then try again.',
     unreadable: 'The file couldn’t be read. If it is in cloud storage, download it first.',
     notText:
       'This isn’t a UTF-8 text file. Choose the .json file as the app saved it, and unzip it first if needed.',

@@ -44,6 +44,7 @@ export const results = {
     automatic: 'Auto-advanced sections don’t count as measured speaking time.',
     watch: 'This run was started on the watch.',
     failedChecks: 'Failed in Preflight: {{checks}}',
+    unreachedSections: 'This run ended before its last section.',
   },
   endedEarlyBy: 'Ended {{duration}} early',
 } as const;

@@ -84,7 +84,6 @@ export const coach = {
     tooShort: 'Estos tiempos no se pueden ajustar: necesitan al menos {{duration}}.',
     noFlexibleSections:
       'Estos tiempos no se pueden ajustar: todas las secciones son fijas o están protegidas.',
-    archived: 'Esta charla está archivada. Desarchívala para cambiar su plan.',
     exceptions: {
       unmeasured: '«{{name}}» aún no tiene un tiempo medido.',
       fixed: '«{{name}}» es fija y conserva su tiempo.',
@@ -94,5 +93,6 @@ export const coach = {
       title: 'Aún no hay tiempos medidos',
       message: 'Ensaya esta charla y marca tú cada cambio de sección.',
     },
+    readOnly: 'Esta charla está archivada o supera tu límite, así que su plan no se puede cambiar.',
   },
 };

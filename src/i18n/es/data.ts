@@ -60,8 +60,6 @@ export const data = {
   causes: {
     unknown: 'Revisa el espacio libre y vuelve a intentarlo.',
     unfinishedRun: 'Hay un temporizador en marcha o en pausa. Detenlo primero.',
-    failedWrites:
-      'Tus últimos cambios aún no se han guardado. Libera espacio y vuelve a intentarlo.',
     unreadable: 'No se pudo leer el archivo. Si está en la nube, descárgalo primero.',
     notText:
       'No es un archivo de texto UTF-8. Elige el archivo .json tal como lo guardó la app y descomprímelo si hace falta.',

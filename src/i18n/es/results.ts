@@ -44,6 +44,7 @@ export const results = {
     automatic: 'Las secciones con avance automático no cuentan como tiempo medido.',
     watch: 'Esta sesión se inició en el reloj.',
     failedChecks: 'Falló en la comprobación: {{checks}}',
+    unreachedSections: 'Terminó antes de llegar a la última sección.',
   },
   endedEarlyBy: 'Terminó {{duration}} antes',
 };

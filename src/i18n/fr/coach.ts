@@ -83,7 +83,6 @@ export const coach = {
     tooShort: 'Ces temps ne peuvent pas être ajustés : il faut au moins {{duration}}.',
     noFlexibleSections:
       'Ces temps ne peuvent pas être ajustés : toutes les sections sont fixes ou protégées.',
-    archived: 'Cette présentation est archivée. Désarchivez-la pour modifier son plan.',
     exceptions: {
       unmeasured: '« {{name}} » n’a pas encore de temps mesuré.',
       fixed: '« {{name}} » est fixe et garde sa durée.',
@@ -93,5 +92,7 @@ export const coach = {
       title: 'Pas encore de temps mesurés',
       message: 'Répétez cette présentation en marquant vous-même chaque changement de section.',
     },
+    readOnly:
+      'Cette présentation est archivée ou dépasse votre limite : son plan ne peut pas être modifié.',
   },
 };

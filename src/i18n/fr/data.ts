@@ -60,8 +60,6 @@ export const data = {
   causes: {
     unknown: 'Vérifiez l’espace libre, puis réessayez.',
     unfinishedRun: 'Un minuteur est en cours ou en pause. Arrêtez-le d’abord.',
-    failedWrites:
-      'Vos dernières modifications ne sont pas encore enregistrées. Libérez de l’espace, puis réessayez.',
     unreadable: 'Le fichier n’a pas pu être lu. S’il est dans le cloud, téléchargez-le d’abord.',
     notText:
       'Ce n’est pas un fichier texte UTF-8. Choisissez le fichier .json tel que l’app l’a enregistré, décompressé si besoin.',

@@ -44,6 +44,7 @@ export const results = {
     automatic: 'Les sections à passage automatique ne comptent pas comme temps de parole mesuré.',
     watch: 'Cette séance a été lancée sur la montre.',
     failedChecks: 'Échec à la vérification : {{checks}}',
+    unreachedSections: 'Le minuteur a été arrêté avant la dernière section.',
   },
   endedEarlyBy: 'Arrêt {{duration}} avant la fin',
 };

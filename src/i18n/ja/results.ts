@@ -44,6 +44,7 @@ export const results = {
     automatic: '自動で切り替わったセクションは、実測の時間として扱いません。',
     watch: 'この計測はウォッチで開始されました。',
     failedChecks: '開始前チェックで失敗：{{checks}}',
+    unreachedSections: '最後のセクションの前に終了しました。',
   },
   endedEarlyBy: '{{duration}} 早く終了',
 };

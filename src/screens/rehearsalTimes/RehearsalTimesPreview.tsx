@@ -66,7 +66,7 @@ export const RehearsalTimesPreview = observer(function RehearsalTimesPreview({
         />
       }
     >
-      {!isEditable && <Banner message={t('coach.rehearsal.archived')} />}
+      {!isEditable && <Banner message={t('coach.rehearsal.readOnly')} />}
       <AppText colour="textSecondary">{t('coach.rehearsal.explanation')}</AppText>
       <RowGroup>
         <SwitchRow

@@ -26,7 +26,7 @@ export const SectionHeading = observer(function SectionHeading({
         role="heading"
         size={size}
         numberOfLines={isCompact ? 1 : 2}
-        style={isCompact ? styles.compactName : styles.name}
+        style={isCompact ? styles.compactName : [styles.name, isWholeTalk && styles.centred]}
       >
         {figures.section.name}
       </RunText>
@@ -43,5 +43,6 @@ export const SectionHeading = observer(function SectionHeading({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
   name: { flex: 1 },
+  centred: { textAlign: 'center' },
   compactName: { flexShrink: 1 },
 });

@@ -18,9 +18,13 @@ import type { CoreStores } from '../CoreStores';
 import { readTimestamp } from '../readTimestamp';
 import { TaskRunner } from '../TaskRunner';
 import type { WatchStore } from '../watch/WatchStore';
-import { BlockedTaskError } from './BlockedTaskError';
+import { UnfinishedRunError } from './UnfinishedRunError';
 
 export type DataTask = 'createBackup' | 'readBackup' | 'restoreBackup' | 'deleteAllData';
+
+// Patterns over the keys of `WriteQueue`.
+const TALK_AND_RUN_KEYS = /^(talk|run):/;
+const ALL_KEYS = /^/;
 
 /** `omittedRunCount` counts the oldest runs, which did not fit into the size limit. */
 type WrittenBackup = { file: ExportFile; omittedRunCount: number };
@@ -65,7 +69,7 @@ export class DataStore {
 
   /** Replaces all talks and runs. A rejection means that nothing changed. */
   restoreBackup(backup: Backup): Promise<void> {
-    const { runStore, watchStore, writeQueue } = this.stores;
+    const { watchStore, writeQueue } = this.stores;
     return this.taskRunner.runTask('restoreBackup', async (reportProgress) => {
       const commitRestore = await this.repository.prepareRestore(
         backup,
@@ -74,10 +78,7 @@ export class DataStore {
       await watchStore.suspendSyncDuring(async () => {
         // A watch may have started a run since `pickBackup`.
         this.checkNoUnfinishedRun();
-        // An ended session or a pending write would store old data over the restored data.
-        runStore.closeRun();
-        if (!(await writeQueue.flushWrites())) throw new BlockedTaskError('failedWrites');
-        await commitRestore();
+        await writeQueue.replaceWrites(TALK_AND_RUN_KEYS, commitRestore);
         this.publishReplacedData(backup.talks);
       });
     });
@@ -85,18 +86,15 @@ export class DataStore {
 
   /** Keeps the entitlement, and the record from which the watches learn of the deletion. */
   deleteAllData(): Promise<void> {
-    const { counterStore, runStore, savedRunStore, settingsStore, watchStore, writeQueue } =
-      this.stores;
+    const { counterStore, settingsStore, watchStore, writeQueue } = this.stores;
     return this.taskRunner.runTask('deleteAllData', () =>
       watchStore.suspendSyncDuring(async () => {
         // This comes first because it frees storage, which the writes below need.
         this.services.files.deleteCachedFiles();
-        await writeQueue.replaceAllWrites(() =>
+        await writeQueue.replaceWrites(ALL_KEYS, () =>
           this.repository.deleteAllRows(watchStore.createWipeRecord()),
         );
         runInAction(() => {
-          runStore.clearRun();
-          savedRunStore.clearUnwrittenRuns();
           this.publishReplacedData([]);
           watchStore.publishWipe();
         });
@@ -162,13 +160,16 @@ export class DataStore {
   }
 
   private checkNoUnfinishedRun(): void {
-    if (this.stores.runStore.unfinishedSession) throw new BlockedTaskError('unfinishedRun');
+    if (this.stores.runStore.unfinishedSession) throw new UnfinishedRunError();
   }
 
   /** Runs no query: a failed one would leave the old talks on screen, where an edit stores them. */
   private publishReplacedData(talks: Talk[]): void {
-    this.stores.talkStore.setStoredTalks(talks);
-    this.stores.savedRunStore.invalidateResults();
+    const { runStore, savedRunStore, talkStore } = this.stores;
+    runStore.clearRun();
+    savedRunStore.clearUnwrittenRuns();
+    talkStore.setStoredTalks(talks);
+    savedRunStore.invalidateResults();
   }
 
   private createJsonFile(title: string): ExportFile {

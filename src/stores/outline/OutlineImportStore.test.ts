@@ -8,7 +8,7 @@ function createStore() {
 
 test('refuses a file over 200 KB without reading it', async () => {
   const { store, files } = createStore();
-  files.fileToPick = { name: 'talk.md', sizeBytes: 204_801, readBytes: jest.fn() };
+  files.fileToPick = { sizeBytes: 204_801, readBytes: jest.fn() };
 
   await store.previewPickedFile();
 
@@ -21,7 +21,7 @@ test.each([
   ['UTF-16 without a byte order mark', Uint8Array.of(0x23, 0, 0x20, 0, 0x41, 0)],
 ])('refuses %s as not text', async (_, bytes) => {
   const { store, files } = createStore();
-  files.setFileToPick('talk.md', bytes);
+  files.setFileToPick(bytes);
 
   await store.previewPickedFile();
 
@@ -31,7 +31,7 @@ test.each([
 test('reports and logs a read error', async () => {
   const { store, files, logError } = createStore();
   const error = new Error('The file is not downloaded');
-  files.fileToPick = { name: 'talk.md', sizeBytes: 10, readBytes: () => Promise.reject(error) };
+  files.fileToPick = { sizeBytes: 10, readBytes: () => Promise.reject(error) };
 
   await store.previewPickedFile();
 

@@ -52,6 +52,19 @@ async function checkSequence(steps) {
   }
 }
 
+test('still offers Undo of End after a restore that failed', async () => {
+  const steps = [
+    ['startRun'],
+    ['createBackup'],
+    ['setWritesFailing', true],
+    ['executeCommand', { action: 'end' }],
+    ['restoreBackup'],
+    ['executeCommand', { action: 'undo' }],
+  ].map(([method, argument]) => ({ method, argument, delayMs: 3000 }));
+
+  await expect(checkSequence(steps)).resolves.toBeUndefined();
+});
+
 test(
   'keeps every stored mark and an exact countdown through any sequence of faults',
   async () => {

@@ -2,8 +2,8 @@
 <resources>
     <string name="talks">Vorträge</string>
     <string name="no_talks">Noch keine Vorträge</string>
-    <string name="help_select_watch">Öffne Speaker Timer auf dem Handy und wähle diese Uhr in den Einstellungen.</string>
-    <string name="help_create_talk">Erstelle in Speaker Timer auf dem Handy einen Vortrag. Er erscheint dann hier.</string>
+    <string name="help_select_watch">Öffne Speaker Timer auf dem Telefon und wähle diese Uhr in den Einstellungen.</string>
+    <string name="help_create_talk">Erstelle in Speaker Timer auf dem Telefon einen Vortrag. Er erscheint dann hier.</string>
     <string name="untitled_talk">Schnellstart</string>
 
     <string name="start">Start</string>
@@ -35,7 +35,7 @@
     <string name="slide_range">Folien %1$d–%2$d</string>
     <string name="no_cue">Keine Stichworte für diesen Abschnitt.</string>
 
-    <string name="update_phone">Aktualisiere Speaker Timer auf dem Handy.</string>
+    <string name="update_phone">Aktualisiere Speaker Timer auf dem Telefon.</string>
     <string name="update_watch">Aktualisiere Speaker Timer auf dieser Uhr.</string>
     <string name="storage_error">Speichern auf dieser Uhr nicht möglich. Gib Speicherplatz frei.</string>
     <string name="run_channel">Laufender Timer</string>
