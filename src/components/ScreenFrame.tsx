@@ -10,6 +10,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../theme/createThemedStyles';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/metrics';
 import { SaveFailureBanner } from './SaveFailureBanner';
 
@@ -23,6 +24,7 @@ type ScreenFrameProps = {
 
 /** The insets, keyboard handling, width limit and footer that `Screen` and `ListScreen` share. */
 export function ScreenFrame({ footer, renderScrollView }: ScreenFrameProps): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const headerHeight = useHeaderHeight();
   const isFocused = useIsFocused();
@@ -50,13 +52,15 @@ export function ScreenFrame({ footer, renderScrollView }: ScreenFrameProps): Rea
         {renderScrollView(scrollProps, inlineFooter)}
       </KeyboardAvoidingView>
       {isFooterPinned && (
-        <View style={[styles.column, styles.footer, bottomPadding]}>{footer}</View>
+        <View style={styles.pinnedFooter}>
+          <View style={[styles.column, styles.footer, bottomPadding]}>{footer}</View>
+        </View>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colours) => ({
   frame: { flex: 1 },
   column: {
     width: '100%',
@@ -66,4 +70,5 @@ const styles = StyleSheet.create({
   },
   content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
   footer: { gap: SPACING.sm, paddingTop: SPACING.sm },
-});
+  pinnedFooter: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colours.separator },
+}));
